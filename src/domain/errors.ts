@@ -1,0 +1,26 @@
+/** The expected failures. `ui/messages/describeError.ts` maps each to the user's words. */
+export type Failure =
+  | { code: 'bpmOutOfRange' }
+  | { code: 'nameEmpty' }
+  | { code: 'nameTooLong' }
+  | { code: 'barCountOutOfRange' }
+  | { code: 'barCountBelowLastClip'; usedBarCount: number }
+  | { code: 'barLimitExceeded' }
+  | { code: 'clipTooShortToSplit' }
+  | { code: 'latencyOutOfRange'; minimumMs: number; maximumMs: number }
+  | { code: 'editDuringTake' }
+  | { code: 'databaseWriteFailed' }
+  | { code: 'storageTooLowToRecord' }
+  | { code: 'insufficientStorage'; requiredByteCount: number }
+  | { code: 'microphoneUnavailable' }
+  | { code: 'audioOutputUnavailable' };
+
+export class AppError extends Error {
+  readonly failure: Failure;
+
+  constructor(failure: Failure, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'AppError';
+    this.failure = failure;
+  }
+}
