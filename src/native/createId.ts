@@ -1,0 +1,6 @@
+import 'react-native-get-random-values';
+import { v4 as createUuid } from 'uuid';
+
+export function createId(): string {
+  return createUuid();
+}
