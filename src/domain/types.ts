@@ -4,6 +4,11 @@ export interface BarRange {
   endBar: number;
 }
 
+export interface FrameRange {
+  startFrame: number;
+  endFrame: number;
+}
+
 export interface ProjectTiming {
   bpm: number;
   beatsPerBar: number;
@@ -68,6 +73,8 @@ export interface AudioFile {
   recordedBpm: number | null;
   /** The source frame of the first bar line. Earlier frames are pre-roll. May be negative. */
   downbeatFrame: number;
+  /** The source frame at which the content ends. Later frames are post-roll or codec padding. */
+  endFrame: number;
   createdAt: string;
 }
 
@@ -81,6 +88,17 @@ export interface ProjectDocument {
   clips: Record<string, Clip>;
   /** Keyed by id. Includes the files that no clip references. */
   audioFiles: Record<string, AudioFile>;
+}
+
+/** A take whose file is being written. It holds what recovery needs if the process is killed. */
+export interface PendingTake {
+  audioFileId: string;
+  projectId: string;
+  trackId: string;
+  startBar: number;
+  downbeatFrame: number;
+  recordedBpm: number | null;
+  createdAt: string;
 }
 
 /** One bar on one track. */

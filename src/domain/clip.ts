@@ -1,0 +1,30 @@
+import { countFramesInBars } from './timing';
+import type { BarRange, Clip, ProjectTiming } from './types';
+
+export function getClipEndBar(clip: Clip): number {
+  return clip.startBar + clip.lengthBars;
+}
+
+export function getClipRange(clip: Clip): BarRange {
+  return { startBar: clip.startBar, endBar: getClipEndBar(clip) };
+}
+
+/** `barIndex` may lie outside the clip. */
+export function getSourceFrameAtBar(clip: Clip, barIndex: number, timing: ProjectTiming): number {
+  return (
+    clip.offsetFrames + countFramesInBars({ startBar: clip.startBar, endBar: barIndex }, timing)
+  );
+}
+
+/** Returns the part of `clip` in `range`, with the same id and with its audio at the same time. */
+export function sliceClip(clip: Clip, range: BarRange, timing: ProjectTiming): Clip {
+  const isEndCut = range.endBar < getClipEndBar(clip);
+  const cutFrame = getSourceFrameAtBar(clip, range.endBar, timing);
+  return {
+    ...clip,
+    startBar: range.startBar,
+    lengthBars: range.endBar - range.startBar,
+    offsetFrames: getSourceFrameAtBar(clip, range.startBar, timing),
+    endFrames: isEndCut ? Math.min(clip.endFrames, cutFrame) : clip.endFrames,
+  };
+}

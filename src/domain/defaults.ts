@@ -1,0 +1,48 @@
+import { addTrack } from './edits/trackEdits';
+import type { CreateId, ProjectDocument, Settings } from './types';
+
+export const DEFAULT_BAR_COUNT = 16;
+
+export const DEFAULT_SETTINGS: Settings = {
+  latencyMsByRoute: { speaker: null, wired: null, bluetooth: null },
+  metronomeVolume: 0.7,
+  defaultBpm: 120,
+  countInDefault: true,
+  calibrationOfferedRoutes: [],
+};
+
+interface NewProjectOptions {
+  name: string;
+  settings: Settings;
+  preferredSampleRate: number;
+  createdAt: string;
+}
+
+export function createProjectDocument(
+  { name, settings, preferredSampleRate, createdAt }: NewProjectOptions,
+  createId: CreateId,
+): ProjectDocument {
+  const document: ProjectDocument = {
+    project: {
+      id: createId(),
+      name,
+      bpm: settings.defaultBpm,
+      beatsPerBar: 4,
+      barCount: DEFAULT_BAR_COUNT,
+      sampleRate: preferredSampleRate === 44_100 ? 44_100 : 48_000,
+      loopStartBar: 0,
+      loopEndBar: 4,
+      loopEnabled: false,
+      metronomeOn: true,
+      countInOn: settings.countInDefault,
+      notes: '',
+      createdAt,
+      updatedAt: createdAt,
+    },
+    tracks: [],
+    clips: {},
+    audioFiles: {},
+  };
+  addTrack(document, createId);
+  return document;
+}

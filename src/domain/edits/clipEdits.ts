@@ -1,0 +1,85 @@
+import { clampNumber } from '../clamp';
+import { getClipEndBar, sliceClip } from '../clip';
+import { listClips } from '../document';
+import { AppError } from '../errors';
+import { MAX_GAIN } from '../limits';
+import type { Cell, Clip, CreateId, ProjectDocument } from '../types';
+import { placeClip, type Placement } from './placement';
+
+export function moveClip(draft: ProjectDocument, clipId: string, cell: Cell): Placement {
+  const clip = { ...draft.clips[clipId] };
+  const isUnmoved = clip.trackId === cell.trackId && clip.startBar === cell.barIndex;
+  if (isUnmoved) return { clip, replacedClips: [] };
+  return placeClip(draft, { ...clip, trackId: cell.trackId, startBar: cell.barIndex });
+}
+
+export function pasteClip(
+  draft: ProjectDocument,
+  clip: Clip,
+  cell: Cell,
+  createId: CreateId,
+): Placement {
+  return placeClip(draft, {
+    ...clip,
+    id: createId(),
+    trackId: cell.trackId,
+    startBar: cell.barIndex,
+  });
+}
+
+/** Places the copy directly after the clip. */
+export function duplicateClip(
+  draft: ProjectDocument,
+  clipId: string,
+  createId: CreateId,
+): Placement {
+  const clip = draft.clips[clipId];
+  return pasteClip(draft, clip, { trackId: clip.trackId, barIndex: getClipEndBar(clip) }, createId);
+}
+
+/** Cuts at the inner bar line nearest the fractional `barPosition`. The left part keeps the id. */
+export function splitClip(
+  draft: ProjectDocument,
+  clipId: string,
+  barPosition: number,
+  createId: CreateId,
+): void {
+  const clip = { ...draft.clips[clipId] };
+  if (clip.lengthBars < 2) {
+    throw new AppError(
+      { code: 'clipTooShortToSplit' },
+      `lengthBars must be at least 2 to split, received ${clip.lengthBars}`,
+    );
+  }
+  const endBar = getClipEndBar(clip);
+  const splitBar = clampNumber(Math.round(barPosition), clip.startBar + 1, endBar - 1);
+  const leftClip = sliceClip(clip, { startBar: clip.startBar, endBar: splitBar }, draft.project);
+  const rightClip = sliceClip(clip, { startBar: splitBar, endBar }, draft.project);
+  const rightClipId = createId();
+  draft.clips[clipId] = leftClip;
+  draft.clips[rightClipId] = { ...rightClip, id: rightClipId };
+}
+
+export function setClipGain(draft: ProjectDocument, clipId: string, gain: number): void {
+  draft.clips[clipId].gain = clampNumber(gain, 0, MAX_GAIN);
+}
+
+export function deleteClip(draft: ProjectDocument, clipId: string): void {
+  delete draft.clips[clipId];
+}
+
+/** Makes a file's audio sound `frameCount` frames earlier in every clip that plays it. */
+export function shiftAudioFile(
+  draft: ProjectDocument,
+  audioFileId: string,
+  frameCount: number,
+): void {
+  const audioFile = draft.audioFiles[audioFileId];
+  audioFile.downbeatFrame += frameCount;
+  audioFile.endFrame = Math.min(audioFile.endFrame + frameCount, audioFile.frames);
+  for (const { id } of listClips(draft).filter((clip) => clip.audioFileId === audioFileId)) {
+    const clip = draft.clips[id];
+    clip.offsetFrames += frameCount;
+    clip.endFrames = Math.min(clip.endFrames + frameCount, audioFile.frames);
+  }
+}

@@ -1,0 +1,63 @@
+import type { Patch } from 'immer';
+import { MAX_UNDO_STEPS } from './limits';
+import type { Project } from './types';
+
+export interface UndoStep {
+  /** Applying these reverts the step. */
+  patches: Patch[];
+  /** Consecutive steps with the same key merge into one. */
+  groupKey?: string;
+}
+
+export interface UndoHistory {
+  undoSteps: UndoStep[];
+  redoSteps: UndoStep[];
+}
+
+export const EMPTY_HISTORY: UndoHistory = { undoSteps: [], redoSteps: [] };
+
+const EXCLUDED_PROJECT_FIELDS: ReadonlySet<unknown> = new Set<keyof Project>([
+  'loopStartBar',
+  'loopEndBar',
+  'loopEnabled',
+  'metronomeOn',
+  'countInOn',
+  'notes',
+]);
+
+/** Adding an audio file is not undoable, so that an undone take stays in the Takes list. */
+function isPatchUndoable({ path }: Patch): boolean {
+  if (path[0] === 'project') return !EXCLUDED_PROJECT_FIELDS.has(path[1]);
+  const isWholeAudioFile = path[0] === 'audioFiles' && path.length === 2;
+  return !isWholeAudioFile;
+}
+
+/** An edit with nothing to undo leaves the history, including its redo steps, unchanged. */
+export function recordEdit(history: UndoHistory, { patches, groupKey }: UndoStep): UndoHistory {
+  const undoablePatches = patches.filter(isPatchUndoable);
+  if (undoablePatches.length === 0) return history;
+
+  const lastStep = history.undoSteps.at(-1);
+  if (groupKey !== undefined && lastStep?.groupKey === groupKey) {
+    const mergedStep = { patches: [...undoablePatches, ...lastStep.patches], groupKey };
+    return { undoSteps: [...history.undoSteps.slice(0, -1), mergedStep], redoSteps: [] };
+  }
+  const undoSteps = [...history.undoSteps, { patches: undoablePatches, groupKey }];
+  return { undoSteps: undoSteps.slice(-MAX_UNDO_STEPS), redoSteps: [] };
+}
+
+/** `redoPatches` revert the undo of the last step. */
+export function recordUndo(history: UndoHistory, redoPatches: Patch[]): UndoHistory {
+  return {
+    undoSteps: history.undoSteps.slice(0, -1),
+    redoSteps: [...history.redoSteps, { patches: redoPatches.filter(isPatchUndoable) }],
+  };
+}
+
+/** `undoPatches` revert the redo of the last undone step. */
+export function recordRedo(history: UndoHistory, undoPatches: Patch[]): UndoHistory {
+  return {
+    undoSteps: [...history.undoSteps, { patches: undoPatches.filter(isPatchUndoable) }],
+    redoSteps: history.redoSteps.slice(0, -1),
+  };
+}

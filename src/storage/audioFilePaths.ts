@@ -1,0 +1,11 @@
+import type { FilePath } from '../services/fileStore';
+
+/** The value of `AudioFile.path`. */
+export function getAudioFilePath(projectId: string, audioFileId: string): string {
+  return `projects/${projectId}/${audioFileId}.wav`;
+}
+
+/** Converts an `AudioFile.path` to a path of the file store. */
+export function resolveAudioFilePath(path: string): FilePath {
+  return `documents/${path}`;
+}
