@@ -34,9 +34,6 @@ interface ScheduledBlock {
   endFrame: number;
 }
 
-/** Without it, react-native-audio-api starts some blocks one frame early. */
-export const TRUNCATION_BIAS_FRAMES = 0.25;
-
 export function createAudioOutput({ createContext, biasFrames }: AudioOutputOptions): AudioOutput {
   let stream: { context: OutputContext; sampleRate: number } | null = null;
   let blocks: ScheduledBlock[] = [];
