@@ -15,10 +15,15 @@ function convertToArrayBuffer(bytes: Uint8Array): ArrayBuffer {
   return isWholeBuffer ? buffer : new Uint8Array(bytes).buffer;
 }
 
-/**
- * The library gets an ArrayBuffer, because it aborts the process on the path of a corrupt file.
- * ID3 tags are skipped, because it decodes every tagged file as MP3.
- */
+function normalizeHeader(fileBytes: Uint8Array): Uint8Array {
+  // The library decodes every file that starts with an ID3 tag as MP3, including AAC.
+  const bytes = skipId3Tags(fileBytes);
+  // It requires the size field of an RF64 header to be 0xFFFFFFFF. Some editors write the size.
+  const isRf64 = String.fromCharCode(...bytes.subarray(0, 4)) === 'RF64';
+  return isRf64 ? new Uint8Array(bytes).fill(0xff, 4, 8) : bytes;
+}
+
+/** The library gets an ArrayBuffer, because the path of a corrupt file aborts the process. */
 export function createAudioDecoder(library: DecoderLibrary): AudioDecoder {
   // The library reads a buffer on another thread without protecting it from garbage collection.
   const retainedBuffers = new Set<ArrayBuffer>();
@@ -38,10 +43,10 @@ export function createAudioDecoder(library: DecoderLibrary): AudioDecoder {
 
   return {
     async getDurationSeconds(fileBytes) {
-      return callWithBuffer(library.getAudioDuration, skipId3Tags(fileBytes));
+      return callWithBuffer(library.getAudioDuration, normalizeHeader(fileBytes));
     },
     async decodeFile(fileBytes) {
-      const bytes = skipId3Tags(fileBytes);
+      const bytes = normalizeHeader(fileBytes);
       const mp3 = parseGaplessMp3(bytes);
       // Without a sampleRate argument, the library does not apply its linear resampler.
       const audio = await callWithBuffer(library.decodeAudioData, mp3?.audioBytes ?? bytes);

@@ -34,6 +34,9 @@ interface ScheduledBlock {
   endFrame: number;
 }
 
+/** react-native-audio-api truncates `time * sampleRate`, which can give the previous frame. */
+export const TRUNCATION_BIAS_FRAMES = 0.25;
+
 export function createAudioOutput({ createContext, biasFrames }: AudioOutputOptions): AudioOutput {
   let stream: { context: OutputContext; sampleRate: number } | null = null;
   let blocks: ScheduledBlock[] = [];

@@ -13,7 +13,7 @@ import type { Services } from '../services/services';
 import { createAppLifecycle } from './appLifecycle';
 import { createAudioDecoder } from './audioDecoder';
 import { createAudioInput } from './audioInput';
-import { createAudioOutput } from './audioOutput';
+import { createAudioOutput, TRUNCATION_BIAS_FRAMES } from './audioOutput';
 import { createAudioSession } from './audioSession';
 import { createClock } from './clock';
 import { createId } from './createId';
@@ -34,8 +34,7 @@ export function createNativeServices(): Services {
     audioInput: createAudioInput(() => new AudioRecorder()),
     audioOutput: createAudioOutput({
       createContext: (sampleRate) => new AudioContext({ sampleRate }),
-      // The library truncates `time * sampleRate`, which would start some blocks one frame early.
-      biasFrames: 0.25,
+      biasFrames: TRUNCATION_BIAS_FRAMES,
     }),
     audioSession: createAudioSession({
       audioManager: AudioManager,
