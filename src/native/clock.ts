@@ -13,7 +13,8 @@ export function createClock(): Clock {
       return () => clearInterval(intervalId);
     },
     waitForMs,
-    // React Native's setImmediate is a microtask, so it would not let events run.
+    // Waits for the next display frame. setImmediate is a microtask in React Native, and a chain
+    // of idle callbacks would block the timers on iOS.
     yieldToEventLoop: () => waitForMs(0),
   };
 }
