@@ -20,19 +20,24 @@ export function listBeats(range: FrameRange, timing: ProjectTiming): Beat[] {
   }
 }
 
-/** Adds the part of each beat's click that lies in `samples`, which start at `startFrame`. */
-export function addClicks(
-  samples: Float32Array,
-  startFrame: number,
-  beats: Beat[],
-  { sampleRate, volume }: { sampleRate: number; volume: number },
-): void {
-  for (const beat of beats) {
-    const click = synthesizeClick(sampleRate, beat.isAccent);
-    const clickStartIndex = beat.frame - startFrame;
-    const endIndex = Math.min(samples.length, clickStartIndex + click.length);
-    for (let index = Math.max(0, clickStartIndex); index < endIndex; index++) {
-      samples[index] += click[index - clickStartIndex] * volume;
-    }
-  }
+export interface Metronome {
+  /** Adds the part of each beat's click that lies in `samples`, which start at `startFrame`. */
+  addClicks(samples: Float32Array, startFrame: number, beats: Beat[], volume: number): void;
+}
+
+export function createMetronome(sampleRate: number): Metronome {
+  const accentClick = synthesizeClick(sampleRate, true);
+  const plainClick = synthesizeClick(sampleRate, false);
+  return {
+    addClicks(samples, startFrame, beats, volume) {
+      for (const beat of beats) {
+        const click = beat.isAccent ? accentClick : plainClick;
+        const clickStartIndex = beat.frame - startFrame;
+        const endIndex = Math.min(samples.length, clickStartIndex + click.length);
+        for (let index = Math.max(0, clickStartIndex); index < endIndex; index++) {
+          samples[index] += click[index - clickStartIndex] * volume;
+        }
+      }
+    },
+  };
 }

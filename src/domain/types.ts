@@ -74,7 +74,7 @@ export interface AudioFile {
   /** The source frame of the first bar line. Earlier frames are pre-roll. May be negative. */
   downbeatFrame: number;
   /** The source frame at which the content ends. Later frames are post-roll or codec padding. */
-  endFrame: number;
+  contentEndFrame: number;
   createdAt: string;
 }
 

@@ -9,3 +9,7 @@ export function getAudioFilePath(projectId: string, audioFileId: string): string
 export function resolveAudioFilePath(path: string): FilePath {
   return `documents/${path}`;
 }
+
+export function getProjectDirectoryPath(projectId: string): FilePath {
+  return `documents/projects/${projectId}`;
+}

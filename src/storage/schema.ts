@@ -53,7 +53,7 @@ export const audioFiles = sqliteTable(
     takeNumber: integer('take_number'),
     recordedBpm: real('recorded_bpm'),
     downbeatFrame: integer('downbeat_frame').notNull(),
-    endFrame: integer('end_frame').notNull(),
+    contentEndFrame: integer('content_end_frame').notNull(),
     createdAt: text('created_at').notNull(),
   },
   (table) => [index('audio_files_project_id').on(table.projectId)],

@@ -76,7 +76,7 @@ export function shiftAudioFile(
 ): void {
   const audioFile = draft.audioFiles[audioFileId];
   audioFile.downbeatFrame += frameCount;
-  audioFile.endFrame = Math.min(audioFile.endFrame + frameCount, audioFile.frames);
+  audioFile.contentEndFrame = Math.min(audioFile.contentEndFrame + frameCount, audioFile.frames);
   for (const { id } of listClips(draft).filter((clip) => clip.audioFileId === audioFileId)) {
     const clip = draft.clips[id];
     clip.offsetFrames += frameCount;

@@ -22,14 +22,17 @@ export function placeClip(draft: ProjectDocument, clip: Clip): Placement {
   return { clip, replacedClips };
 }
 
-/** The clip that plays a file from its downbeat to its `endFrame`, cut at the last possible bar. */
+/** The clip that plays a file from its downbeat to its content end, cut at the last possible bar. */
 export function createAudioFileClip(
   document: ProjectDocument,
   audioFile: AudioFile,
   cell: Cell,
   createId: CreateId,
 ): Clip {
-  const barCount = countBarsToCover(audioFile.endFrame - audioFile.downbeatFrame, document.project);
+  const barCount = countBarsToCover(
+    audioFile.contentEndFrame - audioFile.downbeatFrame,
+    document.project,
+  );
   return {
     id: createId(),
     trackId: cell.trackId,
@@ -37,7 +40,7 @@ export function createAudioFileClip(
     startBar: cell.barIndex,
     lengthBars: Math.min(barCount, MAX_BAR_COUNT - cell.barIndex),
     offsetFrames: audioFile.downbeatFrame,
-    endFrames: audioFile.endFrame,
+    endFrames: audioFile.contentEndFrame,
     gain: 1,
   };
 }

@@ -10,7 +10,7 @@ CREATE TABLE `audio_files` (
 	`take_number` integer,
 	`recorded_bpm` real,
 	`downbeat_frame` integer NOT NULL,
-	`end_frame` integer NOT NULL,
+	`content_end_frame` integer NOT NULL,
 	`created_at` text NOT NULL,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
 );

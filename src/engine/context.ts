@@ -1,0 +1,14 @@
+import type { Database } from '../services/database';
+import type { Services } from '../services/services';
+import type { AudioDevice } from './playback/audioDevice';
+import type { SettingsStore } from './settingsStore';
+
+/** What every workflow of the engine builds on. */
+export interface EngineContext {
+  services: Services;
+  database: Database;
+  settings: SettingsStore;
+  audioDevice: AudioDevice;
+  /** Shows a failure that no caller is waiting for. */
+  reportError(error: unknown): void;
+}

@@ -1,0 +1,83 @@
+import { measureLatencyInSteps, type LatencyMeasurement } from '../../audio/measureLatency';
+import { listBeats } from '../../audio/metronome';
+import { shiftAudioFile } from '../../domain/edits/clipEdits';
+import { getLatencyRange, getRouteLatency } from '../../domain/latency';
+import { convertBarToFrame, convertMsToFrames } from '../../domain/timing';
+import type { AudioFile, OutputRoute, ProjectTiming } from '../../domain/types';
+import { readAudioSamples } from '../../storage/audioFileReader';
+import type { EngineContext } from '../context';
+import type { Editor } from '../editor/editor';
+import { createProgressReporter, runStepsWithProgress } from '../longTask';
+
+const MIN_AGREEING_CLICK_COUNT = 3;
+/** The search starts this far before each beat, and so ends this far before the next. */
+const SEARCH_MARGIN_MS = 20;
+
+/** The conditions under which a take was recorded. */
+export interface TakeConditions {
+  audioFileId: string;
+  timing: ProjectTiming;
+  hasCountIn: boolean;
+  route: OutputRoute;
+  latencyMs: number;
+}
+
+async function measureCountIn(
+  { services }: EngineContext,
+  audioFile: AudioFile,
+  { timing, latencyMs }: TakeConditions,
+): Promise<LatencyMeasurement> {
+  const { sampleRate } = timing;
+  const validRangeMs = getLatencyRange('speaker');
+  const barLineFrame = audioFile.downbeatFrame - convertMsToFrames(latencyMs, sampleRate);
+  const beats = listBeats({ startFrame: convertBarToFrame(-1, timing), endFrame: 0 }, timing);
+  const maximumMs = Math.min(60_000 / timing.bpm - SEARCH_MARGIN_MS, validRangeMs.maximumMs);
+  const endFrame = barLineFrame + convertMsToFrames(maximumMs, sampleRate);
+  const steps = measureLatencyInSteps({
+    samples: await readAudioSamples(services.fileStore, audioFile, { startFrame: 0, endFrame }),
+    sampleRate,
+    clicks: beats.map((beat) => ({ ...beat, frame: barLineFrame + beat.frame })),
+    searchRangeMs: { minimumMs: -SEARCH_MARGIN_MS, maximumMs },
+    validRangeMs,
+    minAgreeingClickCount: MIN_AGREEING_CLICK_COUNT,
+  });
+  return runStepsWithProgress(steps, createProgressReporter(services.clock));
+}
+
+/**
+ * While the speaker's latency is only an estimate, measures it from the count-in that the
+ * microphone picked up, stores it, and corrects the saved ones among `takes`, which come from one
+ * run of the transport. Returns the stored latency, or null.
+ */
+export async function calibrateFromCountIn(
+  context: EngineContext,
+  editor: Editor,
+  takes: TakeConditions[],
+): Promise<number | null> {
+  const { audioFiles } = editor.store.getState().document;
+  const savedTakes = takes.filter(
+    (take) => take.route === 'speaker' && take.audioFileId in audioFiles,
+  );
+  const countInTake = savedTakes.find((take) => take.hasCountIn);
+  const { isEstimate } = getRouteLatency(context.settings.store.getState(), 'speaker');
+  if (!countInTake || !isEstimate) return null;
+
+  const measurement = await measureCountIn(
+    context,
+    audioFiles[countInTake.audioFileId],
+    countInTake,
+  );
+  if (measurement.status !== 'measured') return null;
+
+  editor.applyEdit(
+    (draft) => {
+      for (const { audioFileId, latencyMs, timing } of savedTakes) {
+        const correctionMs = measurement.latencyMs - latencyMs;
+        shiftAudioFile(draft, audioFileId, convertMsToFrames(correctionMs, timing.sampleRate));
+      }
+    },
+    { isUndoable: false },
+  );
+  context.settings.setRouteLatency('speaker', measurement.latencyMs);
+  return measurement.latencyMs;
+}

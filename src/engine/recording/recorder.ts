@@ -1,0 +1,75 @@
+import { getRouteLatency } from '../../domain/latency';
+import type { Cell, PendingTake } from '../../domain/types';
+import type { EngineContext } from '../context';
+import type { Editor } from '../editor/editor';
+import { calibrateFromCountIn, type TakeConditions } from './countInCalibration';
+import { createMicrophone } from './microphone';
+import { discardPendingTake } from './pendingTake';
+import { startTake, type Take, type TakeSchedule } from './take';
+import { startTakeCapture, type CaptureFailure } from './takeCapture';
+
+interface RecordingRequest {
+  cell: Cell;
+  hasCountIn: boolean;
+  isFreeTake: boolean;
+  /** Called once the input is open. */
+  scheduleTake(): Promise<TakeSchedule>;
+}
+
+/** The input side of the transport. */
+export interface Recorder {
+  startRecording(request: RecordingRequest): Promise<Take>;
+  /** Call when the transport has stopped. Returns the latency measured from a count-in, or null. */
+  closeRecorder(): Promise<number | null>;
+}
+
+export function createRecorder(
+  context: EngineContext,
+  editor: Editor,
+  onFailure: (failure: CaptureFailure | 'microphoneFailed') => void,
+): Recorder {
+  const { services, settings } = context;
+  const { sampleRate } = editor.store.getState().document.project;
+  const microphone = createMicrophone(services, sampleRate, () => onFailure('microphoneFailed'));
+  const recordedTakes: TakeConditions[] = [];
+
+  async function startRecording(request: RecordingRequest): Promise<Take> {
+    const { cell, hasCountIn, isFreeTake } = request;
+    const { project } = editor.store.getState().document;
+    const route = await services.audioSession.getOutputRoute();
+    const { latencyMs } = getRouteLatency(settings.store.getState(), route);
+    const audioFileId = services.createId();
+    const pendingTake: PendingTake = {
+      audioFileId,
+      projectId: project.id,
+      trackId: cell.trackId,
+      startBar: cell.barIndex,
+      downbeatFrame: 0,
+      recordedBpm: isFreeTake ? null : project.bpm,
+      createdAt: services.clock.getCurrentDate().toISOString(),
+    };
+    const capture = await startTakeCapture(context, {
+      microphone,
+      pendingTake,
+      sampleRate,
+      onFailure,
+    });
+    try {
+      const schedule = await request.scheduleTake();
+      recordedTakes.push({ audioFileId, timing: project, hasCountIn, route, latencyMs });
+      return startTake(context, { editor, capture, pendingTake, latencyMs, ...schedule });
+    } catch (error) {
+      capture.stopCapture();
+      await capture.writer.finishFile();
+      await discardPendingTake(context, pendingTake);
+      throw error;
+    }
+  }
+
+  async function closeRecorder() {
+    await microphone.closeInput();
+    return calibrateFromCountIn(context, editor, recordedTakes.splice(0));
+  }
+
+  return { startRecording, closeRecorder };
+}

@@ -1,0 +1,85 @@
+import { listBlocks } from '../../audio/blocks';
+import { createPeakAccumulator } from '../../audio/peaks';
+import { getClipRange } from '../../domain/clip';
+import { listOverlappingClips } from '../../domain/document';
+import { placeClip } from '../../domain/edits/placement';
+import { MIN_TAKE_SECONDS } from '../../domain/limits';
+import type { AudioFile, Clip, Peaks, PendingTake, ProjectDocument } from '../../domain/types';
+import { countStoredFrames } from '../../storage/audioFileFormat';
+import { resolveAudioFilePath } from '../../storage/audioFilePaths';
+import { readAudioSamples } from '../../storage/audioFileReader';
+import { writeAudioFileHeader } from '../../storage/audioFileWriter';
+import type { EngineContext } from '../context';
+import { openEditor } from '../editor/editor';
+import { createProgressReporter } from '../longTask';
+import {
+  createTakeAudioFile,
+  createTakeClip,
+  discardPendingTake,
+  getPendingTakePath,
+} from './pendingTake';
+import { listPendingTakes } from '../../storage/pendingTakeRepository';
+
+export type TakeRecovery =
+  /** `isPlaced` is false when the take's bars were occupied, so it is only in the Takes list. */
+  | { status: 'recovered'; projectName: string; audioFile: AudioFile; isPlaced: boolean }
+  /** Nothing was deleted, and the next launch tries again. */
+  | { status: 'failed' };
+
+async function computePeaks({ services }: EngineContext, audioFile: AudioFile): Promise<Peaks> {
+  const reportProgress = createProgressReporter(services.clock);
+  const accumulator = createPeakAccumulator(audioFile.sampleRate);
+  const fileRange = { startFrame: 0, endFrame: audioFile.frames };
+  for (const block of listBlocks(fileRange, audioFile.sampleRate)) {
+    accumulator.addSamples(await readAudioSamples(services.fileStore, audioFile, block));
+    await reportProgress(block.endFrame / audioFile.frames);
+  }
+  return accumulator.peaks;
+}
+
+function placeClipIfFree(draft: ProjectDocument, clip: Clip): boolean {
+  const hasTrack = draft.tracks.some(({ id }) => id === clip.trackId);
+  const isOccupied = listOverlappingClips(draft, clip.trackId, getClipRange(clip)).length > 0;
+  if (!hasTrack || isOccupied) return false;
+  placeClip(draft, clip);
+  return true;
+}
+
+/** Returns null for a take that ended in its count-in. */
+async function recoverTake(
+  context: EngineContext,
+  pendingTake: PendingTake,
+): Promise<TakeRecovery | null> {
+  const { fileStore } = context.services;
+  const editor = openEditor(context, pendingTake.projectId);
+  const { document } = editor.store.getState();
+  const filePath = resolveAudioFilePath(getPendingTakePath(pendingTake));
+  const frames = countStoredFrames((await fileStore.getByteCount(filePath)) ?? 0);
+  if (frames - pendingTake.downbeatFrame < MIN_TAKE_SECONDS * document.project.sampleRate) {
+    await discardPendingTake(context, pendingTake);
+    return null;
+  }
+
+  const audioFile = createTakeAudioFile(document, pendingTake, { frames, contentEndFrame: frames });
+  await writeAudioFileHeader(fileStore, audioFile, frames);
+  const peaks = await computePeaks(context, audioFile);
+  const isPlaced = editor.applyEdit(
+    (draft) => placeClipIfFree(draft, createTakeClip(draft, pendingTake, editor.createId)),
+    { newAudio: { audioFile, peaks } },
+  );
+  return { status: 'recovered', projectName: document.project.name, audioFile, isPlaced };
+}
+
+/** Saves the takes that an earlier process left pending. Call before any recording starts. */
+export async function recoverPendingTakes(context: EngineContext): Promise<TakeRecovery[]> {
+  const recoveries: TakeRecovery[] = [];
+  for (const pendingTake of listPendingTakes(context.database)) {
+    try {
+      const recovery = await recoverTake(context, pendingTake);
+      if (recovery) recoveries.push(recovery);
+    } catch {
+      recoveries.push({ status: 'failed' });
+    }
+  }
+  return recoveries;
+}
