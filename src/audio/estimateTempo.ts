@@ -1,9 +1,12 @@
-import { MAX_BPM, MIN_BPM } from '../domain/limits';
-import { clampNumber } from '../domain/clamp';
+import { runSteps, type Steps } from './steps';
+import { findAttackSeconds } from './tempo/attack';
 import { computeAutocorrelation } from './tempo/autocorrelation';
-import { findBeatPeriod } from './tempo/beatPeriod';
+import { findBpm } from './tempo/bpm';
 import { decimateSignal } from './tempo/decimate';
+import { findDownbeatHop } from './tempo/downbeat';
 import { computeOnsetEnvelope } from './tempo/onsetEnvelope';
+import { computeSpectrogram } from './tempo/spectrogram';
+import { isStationary } from './tempo/stationarity';
 
 /** Audio after this time does not affect the estimate. */
 export const MAX_TEMPO_ANALYSIS_SECONDS = 30;
@@ -16,43 +19,40 @@ export interface TempoEstimate {
   downbeatFrame: number;
 }
 
-/** Yields its progress, from 0 to 1, between slices of work short enough for the UI thread. */
+/** Returns null when `samples` is too short or has no steady pulse. */
+export function estimateTempo(samples: Float32Array, sampleRate: number): TempoEstimate | null {
+  return runSteps(estimateTempoInSteps(samples, sampleRate));
+}
+
+/** Yields its progress, from 0 to 1, between slices of work short enough not to block input. */
 export function* estimateTempoInSteps(
   samples: Float32Array,
   sampleRate: number,
-): Generator<number, TempoEstimate | null> {
+): Steps<TempoEstimate | null> {
   if (samples.length < MIN_TEMPO_ANALYSIS_SECONDS * sampleRate) return null;
   const excerpt = samples.subarray(0, MAX_TEMPO_ANALYSIS_SECONDS * sampleRate);
 
-  const signal = yield* scaleProgress(decimateSignal({ samples: excerpt, sampleRate }), 0, 0.15);
-  const envelope = yield* scaleProgress(computeOnsetEnvelope(signal), 0.15, 0.95);
-  const autocorrelation = computeAutocorrelation(envelope.strengths);
-  yield 0.98;
-  const periodHops = findBeatPeriod(autocorrelation, envelope.hopsPerSecond);
-  if (periodHops === null) return null;
-  const bpm = clampNumber((60 * envelope.hopsPerSecond) / periodHops, MIN_BPM, MAX_BPM);
-  const threshold = Math.max(...envelope.strengths) / 4;
-  const downbeatHop = envelope.strengths.findIndex((strength) => strength > threshold);
+  const signal = yield* scaleProgress(decimateSignal({ samples: excerpt, sampleRate }), 0, 0.1);
+  const spectrogram = yield* scaleProgress(computeSpectrogram(signal), 0.1, 0.85);
+  if (yield* scaleProgress(isStationary(spectrogram), 0.85, 0.87)) return null;
+
+  const envelope = yield* scaleProgress(computeOnsetEnvelope(spectrogram), 0.87, 0.93);
+  const autocorrelation = yield* scaleProgress(computeAutocorrelation(envelope), 0.93, 0.97);
+  yield 0.97;
+  const bpm = findBpm(autocorrelation);
+  if (bpm === null) return null;
+
+  yield 0.99;
+  const downbeatHop = findDownbeatHop(envelope, bpm);
+  const downbeatSeconds = findAttackSeconds(signal, downbeatHop / envelope.hopsPerSecond);
   return {
     bpm: Math.round(bpm * 10) / 10,
-    downbeatFrame: Math.round((downbeatHop / envelope.hopsPerSecond) * sampleRate),
+    downbeatFrame: Math.round(downbeatSeconds * sampleRate),
   };
 }
 
-/** Returns null when `samples` is too short or has no steady pulse. */
-export function estimateTempo(samples: Float32Array, sampleRate: number): TempoEstimate | null {
-  const steps = estimateTempoInSteps(samples, sampleRate);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
-}
-
 /** Maps the progress of `steps` from [0, 1] to [`start`, `end`]. */
-function* scaleProgress<Result>(
-  steps: Generator<number, Result>,
-  start: number,
-  end: number,
-): Generator<number, Result> {
+function* scaleProgress<Result>(steps: Steps<Result>, start: number, end: number): Steps<Result> {
   let step = steps.next();
   while (!step.done) {
     yield start + step.value * (end - start);

@@ -1,3 +1,5 @@
+import type { Steps } from '../steps';
+
 const TARGET_SAMPLE_RATE = 8000;
 const OUTPUT_FRAMES_PER_SLICE = 16_000;
 
@@ -10,7 +12,7 @@ export interface MonoSignal {
  * Reduces the sample rate to about 8 kHz by an integer factor. The averaging filter is weak on
  * purpose: cymbals alias into the output, where their onsets remain detectable.
  */
-export function* decimateSignal(signal: MonoSignal): Generator<number, MonoSignal> {
+export function* decimateSignal(signal: MonoSignal): Steps<MonoSignal> {
   const factor = Math.max(1, Math.round(signal.sampleRate / TARGET_SAMPLE_RATE));
   const output = new Float32Array(Math.floor(signal.samples.length / factor));
   for (let startFrame = 0; startFrame < output.length; startFrame += OUTPUT_FRAMES_PER_SLICE) {

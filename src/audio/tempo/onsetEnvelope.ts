@@ -1,38 +1,55 @@
-import FFT from 'fft.js';
-import type { MonoSignal } from './decimate';
+import type { Steps } from '../steps';
+import { computeMean, computeSum, findMaxBy, getNeighborhood } from './arrayMath';
+import { computeSpectralFlux, type Spectrogram } from './spectrogram';
 
-const WINDOW_FRAMES = 256;
-const HOP_SECONDS = 0.01;
-const HOPS_PER_SLICE = 50;
+const MAX_BASS_FREQUENCY_HZ = 140;
+const NOISE_FLOOR_SEARCH_SECONDS = 3;
+/** Widens each peak, so that onsets that are played slightly off the beat still correlate. */
+const SMOOTHING_RADIUS_HOPS = 1;
+const BASELINE_RADIUS_HOPS = 16;
+const HOPS_PER_SLICE = 500;
 
+/** Each array has one non-negative value per hop. */
 export interface OnsetEnvelope {
   strengths: Float32Array;
+  bassStrengths: Float32Array;
   hopsPerSecond: number;
 }
 
-/** Spectral flux: the summed increase of the compressed magnitudes from one hop to the next. */
-export function* computeOnsetEnvelope(signal: MonoSignal): Generator<number, OnsetEnvelope> {
-  const hopFrames = Math.round(HOP_SECONDS * signal.sampleRate);
-  const hopCount = Math.floor((signal.samples.length - WINDOW_FRAMES) / hopFrames);
-  const fft = new FFT(WINDOW_FRAMES);
-  const spectrum: number[] = fft.createComplexArray();
-  const hannWindow = Array.from(
-    { length: WINDOW_FRAMES },
-    (_, index) => Math.sin((Math.PI * index) / WINDOW_FRAMES) ** 2,
-  );
-  const previousLevels = new Float32Array(WINDOW_FRAMES / 2).fill(Infinity);
-  const strengths = new Float32Array(hopCount);
+export function* computeOnsetEnvelope(spectrogram: Spectrogram): Steps<OnsetEnvelope> {
+  const { levelsByHop, binWidthHz, hopsPerSecond } = spectrogram;
+  const hopCount = levelsByHop.length;
+  const bassBinCount = Math.ceil(MAX_BASS_FREQUENCY_HZ / binWidthHz);
+  const flux = new Float32Array(hopCount);
+  const bassFlux = new Float32Array(hopCount);
+
+  // Compared with the noise floor, a note at frame 0 is an onset and room noise is not.
+  let previousLevels = findNoiseFloorLevels(spectrogram);
   for (let hop = 0; hop < hopCount; hop++) {
-    fft.realTransform(
-      spectrum,
-      hannWindow.map((weight, index) => weight * signal.samples[hop * hopFrames + index]),
-    );
-    for (let bin = 1; bin < previousLevels.length; bin++) {
-      const level = (spectrum[2 * bin] ** 2 + spectrum[2 * bin + 1] ** 2) ** 0.25;
-      strengths[hop] += Math.max(0, level - previousLevels[bin]);
-      previousLevels[bin] = level;
-    }
     if (hop % HOPS_PER_SLICE === 0) yield hop / hopCount;
+    flux[hop] = computeSpectralFlux(previousLevels, levelsByHop[hop]);
+    bassFlux[hop] = computeSpectralFlux(previousLevels, levelsByHop[hop], bassBinCount);
+    previousLevels = levelsByHop[hop];
   }
-  return { strengths, hopsPerSecond: signal.sampleRate / hopFrames };
+
+  yield 1;
+  return {
+    strengths: subtractBaseline(flux),
+    bassStrengths: subtractBaseline(bassFlux),
+    hopsPerSecond,
+  };
+}
+
+function findNoiseFloorLevels({ levelsByHop, hopsPerSecond }: Spectrogram): Float32Array {
+  const searchHopCount = Math.round(NOISE_FLOOR_SEARCH_SECONDS * hopsPerSecond);
+  return findMaxBy(levelsByHop.slice(0, searchHopCount), (levels) => -computeSum(levels));
+}
+
+/** Keeps the part of the smoothed flux that exceeds its local mean. */
+function subtractBaseline(flux: Float32Array): Float32Array {
+  return flux.map((_, hop) => {
+    const smoothedFlux = computeMean(getNeighborhood(flux, hop, SMOOTHING_RADIUS_HOPS));
+    const baseline = computeMean(getNeighborhood(flux, hop, BASELINE_RADIUS_HOPS));
+    return Math.max(0, smoothedFlux - baseline);
+  });
 }
