@@ -1,5 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor */
-
 const BLOCK_FRAMES = 1024;
 const RENDER_QUANTUM_FRAMES = 128;
 
