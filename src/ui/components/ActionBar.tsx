@@ -1,0 +1,75 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { MIN_TOUCH_SIZE, radii } from '../theme/metrics';
+import { useTheme } from '../theme/useTheme';
+import { useToastInset } from '../toast/useToastInset';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import type { ActionItem } from './types';
+
+const BAR_HEIGHT = 60;
+const BOTTOM_MARGIN = 10;
+
+interface ActionBarProps {
+  /** Drawn before the items, as in "Bars 3–4". */
+  label?: string;
+  items: readonly ActionItem[];
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Floats over the bottom 70 points of its parent, and keeps toasts above itself. */
+export function ActionBar({ label, items, style }: ActionBarProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  useToastInset(BAR_HEIGHT + BOTTOM_MARGIN);
+
+  return (
+    <View role="toolbar" style={[styles.bar, style]}>
+      {label !== undefined && (
+        <Text weight="semibold" numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+      )}
+      {items.map(({ icon: Icon, label: caption, onPress, isDestructive, isDisabled }) => {
+        const color = isDestructive ? 'record' : 'text';
+        return (
+          <Touchable
+            key={caption}
+            isDisabled={isDisabled}
+            onPress={() => onPress()}
+            style={styles.item}
+          >
+            <Icon size={22} color={colors[color]} />
+            <Text variant="tiny" color={color} numberOfLines={1} adjustsFontSizeToFit>
+              {caption}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    position: 'absolute',
+    left: 12,
+    right: 12,
+    bottom: BOTTOM_MARGIN,
+    height: BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
+  },
+  label: { maxWidth: '45%', paddingLeft: 18, paddingRight: 12 },
+  item: {
+    flex: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    height: BAR_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+  },
+}));

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { MenuItems } from './MenuItems';
+import { Sheet } from './Sheet';
+import type { ActionItem } from './types';
+import { useOverlay } from './useOverlay';
+
+interface ActionSheetProps {
+  title: string;
+  subtitle?: string;
+  /** An item's `onPress` runs after `onClose`. */
+  items: readonly ActionItem[];
+  onClose: () => void;
+}
+
+export function ActionSheet({ title, subtitle, items, onClose }: ActionSheetProps) {
+  const overlay = useOverlay(onClose);
+  return (
+    <Sheet overlay={overlay} title={title} subtitle={subtitle}>
+      <View style={styles.items}>
+        <MenuItems items={items} overlay={overlay} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ items: { marginHorizontal: -20, marginTop: -8 } });

@@ -1,0 +1,45 @@
+import { runAction } from '../messages/runAction';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { Dialog } from './Dialog';
+import { Text } from './Text';
+import { useOverlay } from './useOverlay';
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** Called after `onClose`. A thrown error or a rejection is shown in a toast. */
+  onConfirm: () => unknown;
+  onClose: () => void;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  onConfirm,
+  onClose,
+}: ConfirmDialogProps) {
+  const overlay = useOverlay(onClose);
+  const footer = (
+    <ButtonRow>
+      <Button variant="secondary" label={cancelLabel} onPress={overlay.close} />
+      <Button
+        variant={isDestructive ? 'destructive' : 'primary'}
+        label={confirmLabel}
+        onPress={() => overlay.closeAndRun(() => runAction(onConfirm))}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Dialog overlay={overlay} title={title} footer={footer}>
+      <Text color="textMuted">{message}</Text>
+    </Dialog>
+  );
+}

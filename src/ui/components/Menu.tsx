@@ -1,0 +1,82 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useRef, useState } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { radii } from '../theme/metrics';
+import { Fade } from './Fade';
+import { IconButton } from './IconButton';
+import { MenuItems } from './MenuItems';
+import { Overlay } from './Overlay';
+import type { ActionItem } from './types';
+import { useOverlay } from './useOverlay';
+
+const SCREEN_MARGIN = 12;
+
+interface MenuProps {
+  /** The button's accessibility label. */
+  label: string;
+  /** An item's `onPress` runs after the menu has closed. */
+  items: readonly ActionItem[];
+  isDisabled?: boolean;
+}
+
+/**
+ * An ellipsis button and the menu that opens below it. Paper's own popup does not report when it
+ * has closed, and passes Android's Back on to the navigator.
+ */
+export function Menu({ label, items, isDisabled }: MenuProps) {
+  const styles = useStyles();
+  const frame = useSafeAreaFrame();
+  const anchorRef = useRef<View>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const [position, setPosition] = useState<{ marginTop: number; marginRight: number }>();
+  const overlay = useOverlay(() => setIsOpen(false));
+
+  function openMenu() {
+    Keyboard.dismiss();
+    anchorRef.current?.measure((_left, _top, width, height, pageX, pageY) => {
+      setPosition({
+        marginTop: pageY + height - frame.y,
+        marginRight: Math.max(frame.x + frame.width - (pageX + width), SCREEN_MARGIN),
+      });
+    });
+    setIsOpen(true);
+  }
+
+  return (
+    <View ref={anchorRef} collapsable={false}>
+      <IconButton icon={Ellipsis} label={label} isDisabled={isDisabled} onPress={openMenu} />
+      {isOpen && (
+        <Overlay label="Menu" isClosing={overlay.isClosing} onDismiss={overlay.close}>
+          <Pressable
+            role="button"
+            aria-label="Close menu"
+            onPress={overlay.close}
+            style={StyleSheet.absoluteFill}
+          />
+          <Fade
+            isVisible={position !== undefined && !overlay.isClosing}
+            style={[styles.popup, position]}
+          >
+            <ScrollView alwaysBounceVertical={false} style={styles.items}>
+              <MenuItems items={items} overlay={overlay} />
+            </ScrollView>
+          </Fade>
+        </Overlay>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
+  popup: {
+    alignSelf: 'flex-end',
+    flexShrink: 1,
+    minWidth: 228,
+    borderRadius: radii.card,
+    backgroundColor: isDark ? colors.surfaceRaised : colors.surface,
+    boxShadow: `0 8px 32px ${colors.shadow}`,
+  },
+  items: { borderRadius: radii.card },
+}));

@@ -1,0 +1,55 @@
+import { useContext, useEffect, useEffectEvent, type PropsWithChildren } from 'react';
+import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { AddOverlayCountContext } from './OverlayHost';
+
+interface OverlayProps extends PropsWithChildren {
+  label: string;
+  isClosing: boolean;
+  /** Called by Android's Back and by VoiceOver's escape gesture. */
+  onDismiss: () => void;
+}
+
+/** The modal layer of a sheet, a dialog or a menu. It fills the space above the keyboard. */
+export function Overlay({ label, isClosing, onDismiss, children }: OverlayProps) {
+  const addOverlayCount = useContext(AddOverlayCountContext);
+  const handleBackPress = useEffectEvent(onDismiss);
+
+  useEffect(() => {
+    addOverlayCount?.(1);
+    return () => addOverlayCount?.(-1);
+  }, [addOverlayCount]);
+
+  // Subscribes once: the newest listener runs first, so the top overlay receives Back.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBackPress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Portal>
+      {/* An edge-to-edge Android window is not resized by the keyboard, so both platforms pad. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View
+          collapsable={false}
+          role="dialog"
+          aria-modal
+          aria-label={label}
+          onAccessibilityEscape={onDismiss}
+          style={[styles.fill, isClosing && styles.closing]}
+        >
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  closing: { pointerEvents: 'none' },
+});

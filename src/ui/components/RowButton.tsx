@@ -1,0 +1,36 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../theme/useTheme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const labelPropsByVariant = {
+  action: { color: 'accentText', weight: 'semibold' },
+  destructive: { color: 'record', weight: 'semibold' },
+  navigation: { color: 'text', weight: 'regular' },
+} as const;
+
+interface RowButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof labelPropsByVariant;
+  isDisabled?: boolean;
+}
+
+/** A pressable row of a `Card`. */
+export function RowButton({ label, onPress, variant = 'action', isDisabled }: RowButtonProps) {
+  const { colors } = useTheme();
+  return (
+    <Touchable isDisabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+      <Text variant="bodyLarge" {...labelPropsByVariant[variant]} style={styles.label}>
+        {label}
+      </Text>
+      {variant === 'navigation' && <ChevronRight size={18} color={colors.textMuted} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingVertical: 8 },
+  label: { flex: 1 },
+});

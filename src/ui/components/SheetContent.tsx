@@ -1,0 +1,74 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { useBottomPadding } from './useBottomPadding';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
+
+export interface SheetContentProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** Drawn at the end of the title's row. */
+  trailing?: ReactNode;
+  /** The buttons. They stay visible, above the keyboard, while the rest scrolls. */
+  footer?: ReactNode;
+}
+
+export function SheetContent({
+  title,
+  subtitle,
+  trailing,
+  footer,
+  children,
+  onHeightChange,
+}: SheetContentProps & { onHeightChange: (height: number) => void }) {
+  const paddingBottom = useBottomPadding();
+  const { scrollViewRef, contentRef, handleViewportLayout } = useFocusedInputScroll();
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  useEffect(() => {
+    onHeightChange(bodyHeight + footerHeight);
+  }, [bodyHeight, footerHeight, onHeightChange]);
+
+  return (
+    <View style={styles.fill}>
+      <View style={styles.fill} onLayout={handleViewportLayout}>
+        <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+          <View
+            ref={contentRef}
+            style={styles.body}
+            onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
+          >
+            <View style={styles.header}>
+              <View style={styles.titleRow}>
+                <Text role="heading" variant="sheetTitle" numberOfLines={2} style={styles.title}>
+                  {title}
+                </Text>
+                <View style={styles.trailing}>{trailing}</View>
+              </View>
+              {subtitle !== undefined && <Text color="textMuted">{subtitle}</Text>}
+            </View>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </View>
+      <View
+        style={[Boolean(footer) && styles.footer, { paddingBottom }]}
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        {footer}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  body: { gap: 16, paddingHorizontal: 20, paddingTop: 4 },
+  header: { gap: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  title: { flex: 1 },
+  trailing: { maxWidth: '60%' },
+  footer: { gap: 10, paddingHorizontal: 20, paddingTop: 16 },
+});

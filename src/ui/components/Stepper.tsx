@@ -1,0 +1,109 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { Platform, useWindowDimensions, View, type KeyboardTypeOptions } from 'react-native';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { MIN_TOUCH_SIZE, radii } from '../theme/metrics';
+import { fontFamilies, MAX_FONT_SCALE } from '../theme/typography';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { TextInput } from './TextInput';
+
+/** The advance of a tabular digit at font scale 1. */
+const DIGIT_WIDTH = 11.5;
+
+const keyboardTypes = {
+  integer: 'number-pad',
+  decimal: 'decimal-pad',
+  // The numeric keypads of iOS have no minus key.
+  signed: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
+} satisfies Record<string, KeyboardTypeOptions>;
+
+interface StepperProps {
+  /** The input's accessibility label. The buttons are "Decrease {label}" and "Increase {label}". */
+  label: string;
+  /** The value as typed. The caller parses it, so that a form can save while the input has focus. */
+  text: string;
+  onChangeText: (text: string) => void;
+  onStep: (direction: -1 | 1) => void;
+  /** Called when typing ends, also by the return key. */
+  onBlur?: () => void;
+  unit?: string;
+  keypad?: keyof typeof keyboardTypes;
+  canDecrease?: boolean;
+  canIncrease?: boolean;
+}
+
+export function Stepper({
+  label,
+  text,
+  onChangeText,
+  onStep,
+  onBlur,
+  unit,
+  keypad = 'integer',
+  canDecrease = true,
+  canIncrease = true,
+}: StepperProps) {
+  const styles = useStyles();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const hasUnit = unit !== undefined;
+
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon={Minus}
+        iconSize={18}
+        label={`Decrease ${label}`}
+        isDisabled={!canDecrease}
+        onPress={() => onStep(-1)}
+      />
+      <TextInput
+        label={label}
+        value={text}
+        onChangeText={onChangeText}
+        onBlur={() => onBlur?.()}
+        keyboardType={keyboardTypes[keypad]}
+        returnKeyType="done"
+        autoCorrect={false}
+        selectTextOnFocus
+        maxLength={6}
+        hitSlop={hasUnit ? { right: MIN_TOUCH_SIZE / 2 } : undefined}
+        style={[
+          styles.input,
+          hasUnit && styles.inputBeforeUnit,
+          { width: Math.ceil(text.length * DIGIT_WIDTH * fontScale) },
+        ]}
+      />
+      {hasUnit && (
+        <Text variant="rowTitle" style={styles.unit}>
+          {unit}
+        </Text>
+      )}
+      <IconButton
+        icon={Plus}
+        iconSize={18}
+        label={`Increase ${label}`}
+        isDisabled={!canIncrease}
+        onPress={() => onStep(1)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceRaised,
+  },
+  input: {
+    minWidth: 50,
+    height: MIN_TOUCH_SIZE,
+    textAlign: 'center',
+    fontFamily: fontFamilies.semibold,
+    fontVariant: ['tabular-nums'],
+  },
+  inputBeforeUnit: { minWidth: MIN_TOUCH_SIZE / 2, textAlign: 'right' },
+  unit: { marginLeft: 4, pointerEvents: 'none' },
+}));

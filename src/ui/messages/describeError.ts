@@ -1,0 +1,49 @@
+import { AppError, type Failure } from '../../domain/errors';
+import {
+  MAX_BAR_COUNT,
+  MAX_BPM,
+  MAX_NAME_LENGTH,
+  MIN_BPM,
+  MIN_FREE_BYTES,
+} from '../../domain/limits';
+import { formatByteSize } from '../format/formatByteSize';
+
+/** Returns a sentence for the user. It never includes `error.message`. */
+export function describeError(error: unknown): string {
+  return error instanceof AppError
+    ? describeFailure(error.failure)
+    : "That didn't work. Please try again.";
+}
+
+function describeFailure(failure: Failure): string {
+  switch (failure.code) {
+    case 'bpmOutOfRange':
+      return `Pick a tempo from ${MIN_BPM} to ${MAX_BPM}`;
+    case 'nameEmpty':
+      return 'Enter a name';
+    case 'nameTooLong':
+      return `Keep the name to ${MAX_NAME_LENGTH} characters or fewer`;
+    case 'barCountOutOfRange':
+      return `Pick from 1 to ${MAX_BAR_COUNT} bars`;
+    case 'barCountBelowLastClip':
+      return `A clip reaches bar ${failure.usedBarCount}. Move or delete it to use fewer bars.`;
+    case 'barLimitExceeded':
+      return `A project can't go past bar ${MAX_BAR_COUNT}`;
+    case 'clipTooShortToSplit':
+      return 'A clip needs at least 2 bars to split';
+    case 'latencyOutOfRange':
+      return `Pick an offset from ${failure.minimumMs} to ${failure.maximumMs} ms`;
+    case 'editDuringTake':
+      return 'Stop recording to change this';
+    case 'databaseWriteFailed':
+      return "Couldn't save that change. Check your free space and try again.";
+    case 'storageTooLowToRecord':
+      return `Recording needs ${formatByteSize(MIN_FREE_BYTES)} of free space. Free some up and try again.`;
+    case 'insufficientStorage':
+      return `This needs ${formatByteSize(failure.requiredByteCount)} of free space. Free some up and try again.`;
+    case 'microphoneUnavailable':
+      return "The microphone isn't available. Another app or a call may be using it.";
+    case 'audioOutputUnavailable':
+      return "Couldn't start the sound. Another app or a call may be using it.";
+  }
+}

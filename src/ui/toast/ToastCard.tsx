@@ -1,0 +1,80 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import { IconButton } from '../components/IconButton';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { MIN_TOUCH_SIZE, radii } from '../theme/metrics';
+import { useTheme } from '../theme/useTheme';
+import { hideToast, type ToastOptions } from './showToast';
+
+export function ToastCard({ message, actions = [], isPersistent, isError }: ToastOptions) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.content}>
+        <View accessible role="alert" style={styles.message}>
+          {isError && <CircleAlert size={20} color={colors.record} style={styles.icon} />}
+          <Text style={styles.messageText}>{message}</Text>
+        </View>
+        <View style={styles.actions}>
+          {actions.map(({ label, onPress }) => (
+            <Touchable
+              key={label}
+              style={styles.action}
+              onPress={() => {
+                hideToast();
+                onPress();
+              }}
+            >
+              <Text weight="bold" color="accentText">
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      </View>
+      {isPersistent && (
+        <IconButton
+          icon={X}
+          label="Dismiss"
+          color="textMuted"
+          iconSize={18}
+          onPress={hideToast}
+          style={styles.dismiss}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: 12,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
+  },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  message: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 8,
+  },
+  icon: { flexShrink: 0 },
+  messageText: { flexShrink: 1 },
+  actions: { flexDirection: 'row', marginLeft: 'auto' },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 8 },
+  dismiss: { marginHorizontal: -4 },
+}));

@@ -1,0 +1,29 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 6000;
+
+export interface ToastOptions {
+  message: string;
+  /** Pressing an action also hides the toast. */
+  actions?: { label: string; onPress: () => void }[];
+  /** Stays until it is dismissed, replaced or hidden by `hideToast`. */
+  isPersistent?: boolean;
+  isError?: boolean;
+}
+
+/** Replaces the current toast, if any. */
+export function showToast(options: ToastOptions): void {
+  const { message, actions = [], isPersistent = false, isError = false } = options;
+  Toast.show({
+    props: options,
+    autoHide: !isPersistent,
+    visibilityTime: isError || actions.length > 0 ? LONG_DURATION_MS : SHORT_DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}
