@@ -1,7 +1,7 @@
 import { skipId3Tags } from './id3';
 import { findFirstMp3Packet } from './mp3Packet';
 
-export interface GaplessMp3 {
+interface GaplessMp3 {
   /** The audio packets, without leading junk, the Xing packet or trailing tags. */
   audioBytes: Uint8Array;
   /** The number of frames that `audioBytes` decodes to, according to the Xing header. */

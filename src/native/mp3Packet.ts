@@ -1,5 +1,5 @@
 /** An MPEG Layer III frame. It is called a packet here, because "frame" means a sample frame. */
-export interface Mp3Packet {
+interface Mp3Packet {
   byteOffset: number;
   byteCount: number;
   /** The offset of the payload, which follows the header and the side information. */
