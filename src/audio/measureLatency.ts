@@ -1,5 +1,5 @@
-import { type ClickDetector, createClickDetector } from './clickDetector';
-import { runSteps } from './steps';
+import { type Arrival, type ClickDetector, createClickDetector } from './clickDetector';
+import { runSteps, type Steps } from './steps';
 
 /** Latencies agree when the largest exceeds the smallest by at most this much. */
 const MAX_SPREAD_MS = 2;
@@ -9,11 +9,17 @@ interface LatencyRange {
   maximumMs: number;
 }
 
+interface ScheduledClick {
+  /** The frame of `samples` at which the click starts at zero latency. It may lie outside them. */
+  frame: number;
+  isAccent: boolean;
+}
+
 interface LatencyRequest {
   samples: Float32Array;
+  /** A project's sample rate: 44,100 or 48,000. */
   sampleRate: number;
-  /** `frame` is where the click starts in `samples` at zero latency. It may lie outside them. */
-  clicks: { frame: number; isAccent: boolean }[];
+  clicks: ScheduledClick[];
   searchRangeMs: LatencyRange;
   validRangeMs: LatencyRange;
   minAgreeingClickCount: number;
@@ -25,17 +31,27 @@ export type LatencyMeasurement =
   | { status: 'inconsistent' }
   | { status: 'outOfRange'; latencyMs: number };
 
-function findClickLatencyMs(
-  { samples, sampleRate }: LatencyRequest,
-  detector: ClickDetector,
-  clickFrame: number,
-  { minimumMs, maximumMs }: LatencyRange,
-): number | undefined {
+/** The latency of each click that is found. Yields before each block of audio. */
+function* findLatenciesInSteps(
+  { samples, sampleRate, clicks, searchRangeMs }: LatencyRequest,
+  detectors: { accent: ClickDetector; beat: ClickDetector },
+): Steps<Map<ScheduledClick, number>> {
   const framesPerMs = sampleRate / 1000;
-  const startFrame = Math.round(clickFrame + minimumMs * framesPerMs);
-  const endFrame = Math.round(clickFrame + maximumMs * framesPerMs) + 1;
-  const onsetFrame = detector.findOnsetFrame(samples, startFrame, endFrame);
-  return onsetFrame === undefined ? undefined : (onsetFrame - clickFrame) / framesPerMs;
+  const searchFrameCount = (searchRangeMs.maximumMs - searchRangeMs.minimumMs) * framesPerMs + 1;
+  const latencyMsByClick = new Map<ScheduledClick, number>();
+  for (const [clickIndex, click] of clicks.entries()) {
+    const detector = click.isAccent ? detectors.accent : detectors.beat;
+    const startFrame = Math.round(click.frame + searchRangeMs.minimumMs * framesPerMs);
+    const endFrame = startFrame + searchFrameCount;
+    const arrivals: Arrival[] = [];
+    for (let frame = startFrame; frame < endFrame; frame += detector.hopFrameCount) {
+      yield (clickIndex + (frame - startFrame) / searchFrameCount) / clicks.length;
+      arrivals.push(...detector.listArrivals(samples, frame));
+    }
+    const arrival = detector.selectDirectArrival(arrivals.filter(({ frame }) => frame < endFrame));
+    if (arrival) latencyMsByClick.set(click, (arrival.frame - click.frame) / framesPerMs);
+  }
+  return latencyMsByClick;
 }
 
 /** The largest group within MAX_SPREAD_MS, in ascending order. */
@@ -51,50 +67,50 @@ function computeMedian(sortedValues: number[]): number {
   return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;
 }
 
-/**
- * Clicks that are more than a beat late agree on a latency that is a whole beat too short.
- * At that latency, an accent arrives where an unaccented click is expected.
- */
-function hasMisplacedAccent(
-  request: LatencyRequest,
-  accentDetector: ClickDetector,
-  latencyMs: number,
+function hasClickAtFrame(
+  { samples, sampleRate }: LatencyRequest,
+  detector: ClickDetector,
+  expectedFrame: number,
 ): boolean {
-  const range = { minimumMs: latencyMs - MAX_SPREAD_MS, maximumMs: latencyMs + MAX_SPREAD_MS };
-  return request.clicks.some(
-    ({ frame, isAccent }) =>
-      !isAccent && findClickLatencyMs(request, accentDetector, frame, range) !== undefined,
-  );
+  const toleranceFrames = (MAX_SPREAD_MS * sampleRate) / 1000;
+  const arrivals = detector
+    .listArrivals(samples, Math.round(expectedFrame - toleranceFrames))
+    .filter(({ frame }) => frame <= expectedFrame + toleranceFrames);
+  return detector.selectDirectArrival(arrivals) !== undefined;
 }
 
-/** Finds each click and takes the median of the latencies that agree. Yields progress, 0 to 1. */
-export function* measureLatencyInSteps(
-  request: LatencyRequest,
-): Generator<number, LatencyMeasurement> {
-  const { sampleRate, clicks, searchRangeMs, validRangeMs, minAgreeingClickCount } = request;
-  const accentDetector = createClickDetector(sampleRate, true);
-  const beatDetector = createClickDetector(sampleRate, false);
-
-  const latenciesMs: number[] = [];
-  for (const [clickIndex, { frame, isAccent }] of clicks.entries()) {
-    yield clickIndex / clicks.length;
-    const detector = isAccent ? accentDetector : beatDetector;
-    const clickLatencyMs = findClickLatencyMs(request, detector, frame, searchRangeMs);
-    if (clickLatencyMs !== undefined) latenciesMs.push(clickLatencyMs);
-  }
+/** Finds each click and takes the median of the latencies that agree. */
+export function* measureLatencyInSteps(request: LatencyRequest): Steps<LatencyMeasurement> {
+  const { sampleRate, clicks, validRangeMs, minAgreeingClickCount } = request;
+  const detectors = {
+    accent: createClickDetector(sampleRate, true),
+    beat: createClickDetector(sampleRate, false),
+  };
+  const latencyMsByClick = yield* findLatenciesInSteps(request, detectors);
   yield 1;
+  if (latencyMsByClick.size === 0) return { status: 'noSignal' };
 
-  if (latenciesMs.length === 0) return { status: 'noSignal' };
-  const agreeingLatenciesMs = selectAgreeingLatencies(latenciesMs);
-  if (agreeingLatenciesMs.length < minAgreeingClickCount) return { status: 'inconsistent' };
+  const agreeingLatenciesMs = selectAgreeingLatencies([...latencyMsByClick.values()]);
+  const agreeingClickCount = agreeingLatenciesMs.length;
+  const isMajority = agreeingClickCount > latencyMsByClick.size / 2;
+  if (agreeingClickCount < minAgreeingClickCount || !isMajority) return { status: 'inconsistent' };
 
   // Adding 0 turns -0 into 0.
   const latencyMs = Math.round(computeMedian(agreeingLatenciesMs) * 10) / 10 + 0;
-  if (hasMisplacedAccent(request, accentDetector, latencyMs)) return { status: 'inconsistent' };
+
+  // Clicks that are more than a beat late agree on a latency that is a whole beat too short.
+  // At that latency, the accent arrives where an unaccented click is expected.
+  const latencyFrames = (latencyMs * sampleRate) / 1000;
+  const isAccentOnWrongBeat = clicks
+    .filter((click) => agreeingLatenciesMs.every((ms) => ms !== latencyMsByClick.get(click)))
+    .filter((click) => !click.isAccent)
+    .some((click) => hasClickAtFrame(request, detectors.accent, click.frame + latencyFrames));
+  if (isAccentOnWrongBeat) return { status: 'inconsistent' };
+
   if (latencyMs < validRangeMs.minimumMs || latencyMs > validRangeMs.maximumMs) {
     return { status: 'outOfRange', latencyMs };
   }
-  return { status: 'measured', latencyMs, agreeingClickCount: agreeingLatenciesMs.length };
+  return { status: 'measured', latencyMs, agreeingClickCount };
 }
 
 export function measureLatency(request: LatencyRequest): LatencyMeasurement {
