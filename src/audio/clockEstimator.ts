@@ -7,18 +7,20 @@ const WINDOW_SECONDS = 4;
  * Relates input frames to output frames through the monotonic clock. A callback can only be late,
  * so the minimum of `nowSeconds - frame / sampleRate` is the best estimate of a clock's origin.
  */
-export interface ClockEstimator {
+interface ClockEstimator {
   observeInput(nowSeconds: number, receivedFrameCount: number): void;
   observeOutput(nowSeconds: number, outputFrame: number): void;
   /** Excludes latency. Valid once both clocks have been observed. */
   convertOutputToInputFrame(outputFrame: number): number;
 }
 
-function createOriginEstimator(sampleRate: number, startSeconds: number) {
+function createOriginEstimator(sampleRate: number) {
+  let startSeconds: number | null = null;
   let warmUpOriginSeconds = Infinity;
   let originSeconds = Infinity;
   return {
     observeFrame(nowSeconds: number, frame: number) {
+      startSeconds ??= nowSeconds;
       const elapsedSeconds = nowSeconds - startSeconds;
       const candidateSeconds = nowSeconds - frame / sampleRate;
       if (elapsedSeconds < WARM_UP_SECONDS) {
@@ -31,10 +33,10 @@ function createOriginEstimator(sampleRate: number, startSeconds: number) {
   };
 }
 
-/** `startSeconds` is the arrival time of the first input block. */
-export function createClockEstimator(sampleRate: number, startSeconds: number): ClockEstimator {
-  const input = createOriginEstimator(sampleRate, startSeconds);
-  const output = createOriginEstimator(sampleRate, startSeconds);
+/** Start observing both clocks when the first input block arrives. */
+export function createClockEstimator(sampleRate: number): ClockEstimator {
+  const input = createOriginEstimator(sampleRate);
+  const output = createOriginEstimator(sampleRate);
   return {
     observeInput: input.observeFrame,
     observeOutput: output.observeFrame,

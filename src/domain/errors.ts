@@ -13,6 +13,7 @@ export type Failure =
   | { code: 'storageTooLowToRecord' }
   | { code: 'insufficientStorage'; requiredByteCount: number }
   | { code: 'microphoneUnavailable' }
+  | { code: 'audioInterrupted' }
   | { code: 'audioOutputUnavailable' };
 
 export class AppError extends Error {

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { AudioSessionEvent } from '../../services/audioSession';
 import type { Services } from '../../services/services';
+import { createDeferred } from '../deferred';
 import { createStallDetector, TICK_INTERVAL_MS } from './stallDetector';
 
 /** The output stays open this long after a stop: its last fade plays, and a restart is instant. */
@@ -17,12 +18,17 @@ export interface AudioClient {
 
 /** Gives the audio session and the output to one client at a time. */
 export interface AudioDevice {
-  /** Serializes the starts and stops of all clients. */
+  /** Serializes the starts and stops of all clients, in the order of their calls. */
   runExclusive<Result>(operation: () => Promise<Result> | Result): Promise<Result>;
   /** Call inside `runExclusive`. Interrupts the current client first. */
   acquireOutput(client: AudioClient, sampleRate: number): Promise<void>;
   /** Call inside `runExclusive`. Does nothing unless `client` is the current client. */
   releaseOutput(client: AudioClient): void;
+  /**
+   * Resolves as soon as the system interrupts, before `onInterrupt` can run. A wait inside
+   * `runExclusive` must race it: the input may have ended, and Android stops timers in the background.
+   */
+  waitForInterruption(): Promise<InterruptionReason>;
 }
 
 export function createAudioDevice(
@@ -30,69 +36,88 @@ export function createAudioDevice(
   reportError: (error: unknown) => void,
 ): AudioDevice {
   const mutex = new Mutex();
-  let lease: { client: AudioClient; disposers: (() => void)[] } | null = null;
+  let lease: { client: AudioClient; stopTicks(): void } | null = null;
   let leaseCount = 0;
+  let interruption = createDeferred<InterruptionReason>();
+  /** Null while the output is closed. */
+  let unsubscribeFromSystem: (() => void) | null = null;
 
-  /** Queues `operation`, and skips it if another lease has started in the meantime. */
-  function queueForLease(leaseNumber: number, operation: () => Promise<void>) {
-    mutex
-      .runExclusive(() => (leaseNumber === leaseCount ? operation() : undefined))
-      .catch(reportError);
+  function queueOperation(operation: () => Promise<void>) {
+    mutex.runExclusive(operation).catch(reportError);
   }
 
-  async function closeOutput() {
-    await audioOutput.close();
-    await audioSession.deactivate();
-  }
-
-  function interruptClient(reason: InterruptionReason) {
-    queueForLease(leaseCount, async () => {
-      await lease?.client.onInterrupt(reason);
-      await closeOutput();
+  function handleInterruption(reason: InterruptionReason) {
+    interruption.resolve(reason);
+    queueOperation(async () => {
+      try {
+        await lease?.client.onInterrupt(reason);
+      } finally {
+        interruption = createDeferred();
+        await closeOutput();
+      }
     });
   }
 
-  function startTicks(client: AudioClient) {
-    const hasStalled = createStallDetector();
-    return clock.startInterval(() => {
-      if (hasStalled(audioOutput.getCurrentFrame())) interruptClient('clockStalled');
-      client.onTick();
-    }, TICK_INTERVAL_MS);
+  function subscribeToSystem() {
+    const unsubscribeFromSession = audioSession.subscribe(handleInterruption);
+    const unsubscribeFromLifecycle = appLifecycle.subscribe((state) => {
+      if (state === 'background') handleInterruption('background');
+    });
+    return () => {
+      unsubscribeFromSession();
+      unsubscribeFromLifecycle();
+    };
   }
 
-  function releaseOutput(client: AudioClient) {
-    if (lease?.client !== client) return;
-    lease.disposers.forEach((dispose) => dispose());
-    lease = null;
-    keepAwake.setEnabled(false);
-    const leaseNumber = leaseCount;
-    void clock.waitForMs(IDLE_TIMEOUT_MS).then(() => queueForLease(leaseNumber, closeOutput));
-  }
-
-  async function acquireOutput(client: AudioClient, sampleRate: number) {
-    await lease?.client.onInterrupt('preempted');
-    const disposers = [
-      audioSession.subscribe(interruptClient),
-      appLifecycle.subscribe((state) => {
-        if (state === 'background') interruptClient('background');
-      }),
-    ];
-    lease = { client, disposers };
-    leaseCount += 1;
+  async function openOutput(sampleRate: number) {
+    unsubscribeFromSystem ??= subscribeToSystem();
     try {
       await audioSession.activate();
       await audioOutput.open(sampleRate);
     } catch (error) {
-      releaseOutput(client);
+      await Promise.allSettled([closeOutput()]);
       throw error;
     }
-    disposers.push(startTicks(client));
+  }
+
+  async function closeOutput() {
+    if (!unsubscribeFromSystem) return;
+    unsubscribeFromSystem();
+    unsubscribeFromSystem = null;
+    await audioOutput.close();
+    await audioSession.deactivate();
+  }
+
+  async function acquireOutput(client: AudioClient, sampleRate: number) {
+    await lease?.client.onInterrupt('preempted');
+    await openOutput(sampleRate);
+    const hasStalled = createStallDetector();
+    const stopTicks = clock.startInterval(() => {
+      if (hasStalled(audioOutput.getCurrentFrame())) handleInterruption('clockStalled');
+      client.onTick();
+    }, TICK_INTERVAL_MS);
+    lease = { client, stopTicks };
+    leaseCount += 1;
     keepAwake.setEnabled(true);
+  }
+
+  function releaseOutput(client: AudioClient) {
+    if (lease?.client !== client) return;
+    lease.stopTicks();
+    lease = null;
+    keepAwake.setEnabled(false);
+
+    const leaseCountAtRelease = leaseCount;
+    async function closeOutputIfIdle() {
+      if (leaseCount === leaseCountAtRelease) await closeOutput();
+    }
+    void clock.waitForMs(IDLE_TIMEOUT_MS).then(() => queueOperation(closeOutputIfIdle));
   }
 
   return {
     runExclusive: (operation) => mutex.runExclusive(operation),
     acquireOutput,
     releaseOutput,
+    waitForInterruption: () => interruption.promise,
   };
 }

@@ -1,18 +1,7 @@
-import { createClockEstimator, type ClockEstimator } from '../../audio/clockEstimator';
 import { AppError } from '../../domain/errors';
-import type { Services } from '../../services/services';
-import { createStallDetector, TICK_INTERVAL_MS } from '../playback/stallDetector';
-
-const INPUT_TIMEOUT_MS = 2000;
-
-/** The input from one block on. Its frames count from that block. */
-export interface InputCapture {
-  /** The input frame at which the sound of `outputFrame` would arrive with zero latency. */
-  convertOutputToInputFrame(outputFrame: number): number;
-  /** Resolves when `frameCount` frames have arrived, or after a timeout. One caller at a time. */
-  waitForFrames(frameCount: number): Promise<void>;
-  stopCapture(): void;
-}
+import type { EngineContext } from '../context';
+import { createDeferred } from '../deferred';
+import { INPUT_TIMEOUT_MS, startInputCapture, type InputCapture } from './inputCapture';
 
 /** Stays open between captures, because opening or closing it interrupts playback on iOS. */
 export interface Microphone {
@@ -21,93 +10,57 @@ export interface Microphone {
   closeInput(): Promise<void>;
 }
 
-function createCapture({ audioOutput, clock }: Services, sampleRate: number, onStall: () => void) {
-  const hasStalled = createStallDetector();
-  let estimator: ClockEstimator | null = null;
-  let receivedFrameCount = 0;
-  let waiter: { frameCount: number; resolve: () => void } | null = null;
-
-  function observeOutputClock() {
-    // Reading the frame first keeps a delay between the two reads from lowering the minimum.
-    const outputFrame = audioOutput.getCurrentFrame();
-    estimator?.observeOutput(clock.getMonotonicSeconds(), outputFrame);
-  }
-
-  function observeBlock(frameCount: number) {
-    const nowSeconds = clock.getMonotonicSeconds();
-    receivedFrameCount += frameCount;
-    estimator ??= createClockEstimator(sampleRate, nowSeconds);
-    estimator.observeInput(nowSeconds, receivedFrameCount);
-    observeOutputClock();
-    if (waiter && receivedFrameCount >= waiter.frameCount) waiter.resolve();
-  }
-
-  async function waitForFrames(frameCount: number) {
-    if (receivedFrameCount >= frameCount) return;
-    const arrival = new Promise<void>((resolve) => {
-      waiter = { frameCount, resolve };
-    });
-    await Promise.race([arrival, clock.waitForMs(INPUT_TIMEOUT_MS)]);
-  }
-
-  async function waitForFirstBlock(): Promise<InputCapture> {
-    await waitForFrames(1);
-    if (!estimator) {
-      throw new AppError(
-        { code: 'microphoneUnavailable' },
-        `no input block arrived within ${INPUT_TIMEOUT_MS} ms`,
-      );
-    }
-    const stopCapture = clock.startInterval(() => {
-      observeOutputClock();
-      if (hasStalled(receivedFrameCount)) onStall();
-    }, TICK_INTERVAL_MS);
-    const { convertOutputToInputFrame } = estimator;
-    return { convertOutputToInputFrame, waitForFrames, stopCapture };
-  }
-
-  return { observeBlock, waitForFirstBlock };
-}
-
 /** Calls `onFailure` when the open input reports an error or stops delivering blocks. */
 export function createMicrophone(
-  services: Services,
+  { services, audioDevice }: EngineContext,
   sampleRate: number,
   onFailure: () => void,
 ): Microphone {
   let isOpen = false;
+  let failure = createDeferred<'failed'>();
   let handleBlock: ((samples: Float32Array) => void) | null = null;
 
-  return {
-    async startCapture(onBlock) {
-      if (!isOpen) {
-        await services.audioInput.open(sampleRate, {
-          onBlock: (samples) => handleBlock?.(samples),
-          onError: onFailure,
-        });
-        isOpen = true;
-      }
-      const { observeBlock, waitForFirstBlock } = createCapture(services, sampleRate, onFailure);
-      handleBlock = (samples) => {
-        observeBlock(samples.length);
-        onBlock(samples);
-      };
-      try {
-        const capture = await waitForFirstBlock();
-        const stopCapture = () => {
-          handleBlock = null;
-          capture.stopCapture();
-        };
-        return { ...capture, stopCapture };
-      } catch (error) {
-        handleBlock = null;
-        throw error;
-      }
-    },
-    async closeInput() {
-      if (!isOpen) return;
-      isOpen = false;
-      await services.audioInput.close();
-    },
-  };
+  function handleFailure() {
+    failure.resolve('failed');
+    onFailure();
+  }
+
+  function waitForEndOfInput() {
+    const interruption = audioDevice.waitForInterruption().then(() => 'interrupted' as const);
+    return Promise.race([interruption, failure.promise]);
+  }
+
+  async function openInput() {
+    if (isOpen) return;
+    failure = createDeferred();
+    await services.audioInput.open(sampleRate, {
+      onBlock: (samples) => handleBlock?.(samples),
+      onError: handleFailure,
+    });
+    isOpen = true;
+  }
+
+  async function closeInput() {
+    if (!isOpen) return;
+    isOpen = false;
+    await services.audioInput.close();
+  }
+
+  async function startCapture(onBlock: (samples: Float32Array) => void): Promise<InputCapture> {
+    await openInput();
+    const options = { sampleRate, waitForEndOfInput, onBlock, onStall: handleFailure };
+    const capture = startInputCapture(services, options);
+    handleBlock = capture.handleBlock;
+    const waitResult = await capture.waitForFrames(1);
+    if (waitResult === 'arrived') return capture;
+
+    capture.stopCapture();
+    await closeInput();
+    throw new AppError(
+      { code: waitResult === 'interrupted' ? 'audioInterrupted' : 'microphoneUnavailable' },
+      `the first input block must arrive within ${INPUT_TIMEOUT_MS} ms, waitResult is ${waitResult}`,
+    );
+  }
+
+  return { startCapture, closeInput };
 }

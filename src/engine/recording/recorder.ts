@@ -30,7 +30,7 @@ export function createRecorder(
 ): Recorder {
   const { services, settings } = context;
   const { sampleRate } = editor.store.getState().document.project;
-  const microphone = createMicrophone(services, sampleRate, () => onFailure('microphoneFailed'));
+  const microphone = createMicrophone(context, sampleRate, () => onFailure('microphoneFailed'));
   const recordedTakes: TakeConditions[] = [];
 
   async function startRecording(request: RecordingRequest): Promise<Take> {

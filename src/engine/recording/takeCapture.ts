@@ -3,7 +3,8 @@ import { MIN_FREE_BYTES } from '../../domain/limits';
 import type { PendingTake } from '../../domain/types';
 import { openAudioFileWriter, type AudioFileWriter } from '../../storage/audioFileWriter';
 import type { EngineContext } from '../context';
-import type { InputCapture, Microphone } from './microphone';
+import type { InputCapture } from './inputCapture';
+import type { Microphone } from './microphone';
 import { discardPendingTake, getPendingTakePath, savePendingTake } from './pendingTake';
 
 const STORAGE_CHECK_INTERVAL_MS = 1000;

@@ -43,6 +43,10 @@ function describeFailure(failure: Failure): string {
       return `This needs ${formatByteSize(failure.requiredByteCount)} of free space. Free some up and try again.`;
     case 'microphoneUnavailable':
       return "The microphone isn't available. Another app or a call may be using it.";
+    case 'audioInterrupted':
+      return 'The sound was interrupted. Please try again.';
+    case 'audioInterrupted':
+      return 'The sound was interrupted. Please try again.';
     case 'audioOutputUnavailable':
       return "Couldn't start the sound. Another app or a call may be using it.";
   }

@@ -1,0 +1,70 @@
+import { measureLatencyInSteps, type LatencyMeasurement } from '../../audio/measureLatency';
+import { createMetronome, listBeats, type Beat } from '../../audio/metronome';
+import { getLatencyRange } from '../../domain/latency';
+import { convertBarToFrame, convertMsToFrames } from '../../domain/timing';
+import type { OutputRoute } from '../../domain/types';
+import type { EngineContext } from '../context';
+import { createProgressReporter, runStepsWithProgress, type TaskControl } from '../longTask';
+import type { BlockSource } from '../playback/blockScheduler';
+import { captureLoopback } from './captureLoopback';
+
+export const CALIBRATION_CLICK_COUNT = 8;
+const MIN_AGREEING_CLICK_COUNT = 5;
+const CLICK_VOLUME = 1;
+/** 750 ms between clicks, so that each search range holds one click. */
+const CLICKS_PER_MINUTE = 80;
+/** Extends past every route's maximum, so that a longer delay is reported as out of range. */
+const SEARCH_RANGE_MS = { minimumMs: -50, maximumMs: 670 };
+/** Silence before the first click, while the audio engine may still be restarting. */
+const LEAD_IN_MS = 300;
+/** The part of the progress that playing takes. The measurement takes the rest. */
+const PLAYBACK_PROGRESS = 0.9;
+
+function createClickSource(clicks: Beat[], sampleRate: number): BlockSource {
+  const metronome = createMetronome(sampleRate);
+  return async ({ startFrame, endFrame }) => {
+    const samples = new Float32Array(endFrame - startFrame);
+    metronome.addClicks(samples, startFrame, clicks, CLICK_VOLUME);
+    return samples;
+  };
+}
+
+/**
+ * Plays clicks and measures their round trip on the current route. Stores nothing. Needs the
+ * microphone permission. Rejects with `TaskCancelledError`, `audioInterrupted`,
+ * `microphoneUnavailable` or `audioOutputUnavailable`.
+ */
+export async function measureRouteLatency(
+  context: EngineContext,
+  control: TaskControl,
+): Promise<{ route: OutputRoute; measurement: LatencyMeasurement }> {
+  const { audioSession, clock } = context.services;
+  const sampleRate = audioSession.getPreferredSampleRate() === 44_100 ? 44_100 : 48_000;
+  const timing = { bpm: CLICKS_PER_MINUTE, beatsPerBar: CALIBRATION_CLICK_COUNT, sampleRate };
+  const barFrameCount = convertBarToFrame(1, timing);
+  const leadInFrameCount = convertMsToFrames(LEAD_IN_MS, sampleRate);
+  const beats = listBeats({ startFrame: 0, endFrame: barFrameCount }, timing);
+  const listClicks = (signalStartFrame: number) =>
+    beats.map((beat) => ({ ...beat, frame: signalStartFrame + leadInFrameCount + beat.frame }));
+  const scaleProgress = (start: number, end: number): TaskControl => ({
+    signal: control.signal,
+    onProgress: (progress) => control.onProgress(start + progress * (end - start)),
+  });
+
+  const source = createClickSource(listClicks(0), sampleRate);
+  const { route, samples, signalStartFrame } = await captureLoopback(
+    context,
+    { source, sampleRate, frameCount: leadInFrameCount + barFrameCount },
+    scaleProgress(0, PLAYBACK_PROGRESS),
+  );
+  const steps = measureLatencyInSteps({
+    samples,
+    sampleRate,
+    clicks: listClicks(signalStartFrame),
+    searchRangeMs: SEARCH_RANGE_MS,
+    validRangeMs: getLatencyRange(route),
+    minAgreeingClickCount: MIN_AGREEING_CLICK_COUNT,
+  });
+  const reportProgress = createProgressReporter(clock, scaleProgress(PLAYBACK_PROGRESS, 1));
+  return { route, measurement: await runStepsWithProgress(steps, reportProgress) };
+}
