@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useRef, useState } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii } from '../theme/metrics';
@@ -34,7 +34,6 @@ export function Menu({ label, items, isDisabled }: MenuProps) {
   const overlay = useOverlay(() => setIsOpen(false));
 
   function openMenu() {
-    Keyboard.dismiss();
     anchorRef.current?.measure((_left, _top, width, height, pageX, pageY) => {
       setPosition({
         marginTop: pageY + height - frame.y,

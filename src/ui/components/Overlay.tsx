@@ -1,7 +1,21 @@
-import { useContext, useEffect, useEffectEvent, type PropsWithChildren } from 'react';
-import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  type PropsWithChildren,
+} from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Portal } from 'react-native-paper';
 import { AddOverlayCountContext } from './OverlayHost';
+import { useInitialKeyboardOverlap } from './useInitialKeyboardOverlap';
 
 interface OverlayProps extends PropsWithChildren {
   label: string;
@@ -14,6 +28,10 @@ interface OverlayProps extends PropsWithChildren {
 export function Overlay({ label, isClosing, onDismiss, children }: OverlayProps) {
   const addOverlayCount = useContext(AddOverlayCountContext);
   const handleBackPress = useEffectEvent(onDismiss);
+  const marginBottom = useInitialKeyboardOverlap();
+
+  // Blurs an input behind the overlay before the portal mounts one that has `autoFocus`.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     addOverlayCount?.(1);
@@ -40,7 +58,7 @@ export function Overlay({ label, isClosing, onDismiss, children }: OverlayProps)
           aria-modal
           aria-label={label}
           onAccessibilityEscape={onDismiss}
-          style={[styles.fill, isClosing && styles.closing]}
+          style={[styles.fill, { marginBottom }, isClosing && styles.closing]}
         >
           {children}
         </View>

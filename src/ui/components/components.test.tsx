@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import Share from 'lucide-react-native/icons/share';
 import { createContext, useContext } from 'react';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 import { finishTransition, renderUi } from '../../../test/renderUi';
 import { AppError } from '../../domain/errors';
 import { runAction } from '../messages/runAction';
@@ -145,6 +145,16 @@ describe('TextInputDialog', () => {
     pressButton('Save');
 
     expect(onSubmit).toHaveBeenCalledWith('Chorus');
+  });
+
+  it('stays above a keyboard that was already open', async () => {
+    const metrics = { screenX: 0, screenY: 544, width: 390, height: 300 };
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+    jest.spyOn(Keyboard, 'metrics').mockReturnValueOnce(metrics);
+
+    await renderUi(<TextInputDialog {...props} onSubmit={jest.fn()} />);
+
+    expect(screen.getByLabelText('Rename')).toHaveStyle({ marginBottom: 300 });
   });
 
   it('shows the error that onSubmit throws', async () => {
