@@ -45,8 +45,6 @@ function describeFailure(failure: Failure): string {
       return "The microphone isn't available. Another app or a call may be using it.";
     case 'audioInterrupted':
       return 'The sound was interrupted. Please try again.';
-    case 'audioInterrupted':
-      return 'The sound was interrupted. Please try again.';
     case 'audioOutputUnavailable':
       return "Couldn't start the sound. Another app or a call may be using it.";
   }
