@@ -23,7 +23,7 @@ export interface TakeConditions {
 }
 
 async function measureCountIn(
-  { services }: EngineContext,
+  { services, audioDevice }: EngineContext,
   audioFile: AudioFile,
   { timing, latencyMs }: TakeConditions,
 ): Promise<LatencyMeasurement> {
@@ -41,7 +41,10 @@ async function measureCountIn(
     validRangeMs,
     minAgreeingClickCount: MIN_AGREEING_CLICK_COUNT,
   });
-  return runStepsWithProgress(steps, createProgressReporter(services.clock));
+  const reportProgress = createProgressReporter(services.clock);
+  return runStepsWithProgress(steps, async (progress) => {
+    await Promise.race([reportProgress(progress), audioDevice.waitForInterruption()]);
+  });
 }
 
 /**

@@ -6,6 +6,8 @@ import { runTransaction } from '../../storage/database';
 import { deletePendingTake, upsertPendingTake } from '../../storage/pendingTakeRepository';
 import type { EngineContext } from '../context';
 
+const CHECKPOINT_INTERVAL_MS = 1000;
+
 export function getPendingTakePath({ projectId, audioFileId }: PendingTake): string {
   return getAudioFilePath(projectId, audioFileId);
 }
@@ -14,14 +16,44 @@ export function savePendingTake({ database }: EngineContext, pendingTake: Pendin
   runTransaction(database, (transaction) => upsertPendingTake(transaction, pendingTake));
 }
 
+/**
+ * Keeps the row in step with the clock estimate, so that a recovered take is in time. Returns the
+ * function that stops it.
+ */
+export function startCheckpoints(
+  context: EngineContext,
+  getPendingTake: () => PendingTake,
+): () => void {
+  let savedDownbeatFrame: number | null = null;
+
+  function saveCheckpoint() {
+    const pendingTake = getPendingTake();
+    if (pendingTake.downbeatFrame === savedDownbeatFrame) return;
+    try {
+      savePendingTake(context, pendingTake);
+      savedDownbeatFrame = pendingTake.downbeatFrame;
+    } catch {
+      // The earlier row still recovers the audio, and the next checkpoint tries again.
+    }
+  }
+
+  saveCheckpoint();
+  return context.services.clock.startInterval(saveCheckpoint, CHECKPOINT_INTERVAL_MS);
+}
+
+/** Never rejects. */
 export async function discardPendingTake(
   { database, services }: EngineContext,
   pendingTake: PendingTake,
 ): Promise<void> {
-  runTransaction(database, (transaction) =>
-    deletePendingTake(transaction, pendingTake.audioFileId),
-  );
-  await services.fileStore.deleteFile(resolveAudioFilePath(getPendingTakePath(pendingTake)));
+  try {
+    await services.fileStore.deleteFile(resolveAudioFilePath(getPendingTakePath(pendingTake)));
+    runTransaction(database, (transaction) =>
+      deletePendingTake(transaction, pendingTake.audioFileId),
+    );
+  } catch {
+    // The row is deleted last, so the next launch finds it and discards the take again.
+  }
 }
 
 export function createTakeAudioFile(

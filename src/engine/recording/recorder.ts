@@ -4,7 +4,6 @@ import type { EngineContext } from '../context';
 import type { Editor } from '../editor/editor';
 import { calibrateFromCountIn, type TakeConditions } from './countInCalibration';
 import { createMicrophone } from './microphone';
-import { discardPendingTake } from './pendingTake';
 import { startTake, type Take, type TakeSchedule } from './take';
 import { startTakeCapture, type CaptureFailure } from './takeCapture';
 
@@ -16,10 +15,10 @@ interface RecordingRequest {
   scheduleTake(): Promise<TakeSchedule>;
 }
 
-/** The input side of the transport. */
-export interface Recorder {
+/** The input side of one run of the transport. */
+interface Recorder {
   startRecording(request: RecordingRequest): Promise<Take>;
-  /** Call when the transport has stopped. Returns the latency measured from a count-in, or null. */
+  /** Closes the input. Returns the latency measured from a count-in, or null. Never rejects. */
   closeRecorder(): Promise<number | null>;
 }
 
@@ -59,16 +58,19 @@ export function createRecorder(
       recordedTakes.push({ audioFileId, timing: project, hasCountIn, route, latencyMs });
       return startTake(context, { editor, capture, pendingTake, latencyMs, ...schedule });
     } catch (error) {
-      capture.stopCapture();
-      await capture.writer.finishFile();
-      await discardPendingTake(context, pendingTake);
+      await capture.discardCapture();
       throw error;
     }
   }
 
   async function closeRecorder() {
-    await microphone.closeInput();
-    return calibrateFromCountIn(context, editor, recordedTakes.splice(0));
+    try {
+      await microphone.closeInput();
+      return await calibrateFromCountIn(context, editor, recordedTakes);
+    } catch (error) {
+      context.reportError(error);
+      return null;
+    }
   }
 
   return { startRecording, closeRecorder };

@@ -4,11 +4,20 @@ import { getClipRange } from '../../domain/clip';
 import { listOverlappingClips } from '../../domain/document';
 import { placeClip } from '../../domain/edits/placement';
 import { MIN_TAKE_SECONDS } from '../../domain/limits';
-import type { AudioFile, Clip, Peaks, PendingTake, ProjectDocument } from '../../domain/types';
+import { convertBarToFrame, convertFrameToBar, convertMsToFrames } from '../../domain/timing';
+import type {
+  AudioFile,
+  Clip,
+  Peaks,
+  PendingTake,
+  ProjectDocument,
+  ProjectTiming,
+} from '../../domain/types';
 import { countStoredFrames } from '../../storage/audioFileFormat';
 import { resolveAudioFilePath } from '../../storage/audioFilePaths';
 import { readAudioSamples } from '../../storage/audioFileReader';
 import { writeAudioFileHeader } from '../../storage/audioFileWriter';
+import { listPendingTakes } from '../../storage/pendingTakeRepository';
 import type { EngineContext } from '../context';
 import { openEditor } from '../editor/editor';
 import { createProgressReporter } from '../longTask';
@@ -18,7 +27,9 @@ import {
   discardPendingTake,
   getPendingTakePath,
 } from './pendingTake';
-import { listPendingTakes } from '../../storage/pendingTakeRepository';
+
+/** Covers the post-roll, and the frames that a negative latency adds to the end of a file. */
+const MAX_POST_ROLL_MS = 300;
 
 export type TakeRecovery =
   /** `isPlaced` is false when the take's bars were occupied, so it is only in the Takes list. */
@@ -35,6 +46,17 @@ async function computePeaks({ services }: EngineContext, audioFile: AudioFile): 
     await reportProgress(block.endFrame / audioFile.frames);
   }
   return accumulator.peaks;
+}
+
+/** The time of Stop is not stored, so a file that ends just after a bar line is taken to end at it. */
+function estimateContentEndFrame(pendingTake: PendingTake, frames: number, timing: ProjectTiming) {
+  const { downbeatFrame, recordedBpm } = pendingTake;
+  const wholeBarCount = Math.floor(convertFrameToBar(frames - downbeatFrame, timing));
+  if (wholeBarCount === 0 || recordedBpm === null) return frames;
+  const barLineFrame = downbeatFrame + convertBarToFrame(wholeBarCount, timing);
+  const isPostRoll =
+    frames - barLineFrame <= convertMsToFrames(MAX_POST_ROLL_MS, timing.sampleRate);
+  return isPostRoll ? barLineFrame : frames;
 }
 
 function placeClipIfFree(draft: ProjectDocument, clip: Clip): boolean {
@@ -60,7 +82,8 @@ async function recoverTake(
     return null;
   }
 
-  const audioFile = createTakeAudioFile(document, pendingTake, { frames, contentEndFrame: frames });
+  const contentEndFrame = estimateContentEndFrame(pendingTake, frames, document.project);
+  const audioFile = createTakeAudioFile(document, pendingTake, { frames, contentEndFrame });
   await writeAudioFileHeader(fileStore, audioFile, frames);
   const peaks = await computePeaks(context, audioFile);
   const isPlaced = editor.applyEdit(

@@ -1,28 +1,19 @@
-import { placeClip, type Placement } from '../../domain/edits/placement';
+import { placeClip } from '../../domain/edits/placement';
 import { MIN_TAKE_SECONDS } from '../../domain/limits';
 import { convertMsToFrames } from '../../domain/timing';
 import type { Cell, Peaks, PendingTake, ProjectDocument } from '../../domain/types';
 import type { EngineContext } from '../context';
 import type { Editor } from '../editor/editor';
 import { selectCell } from '../editor/selectionCommands';
-import {
-  createTakeAudioFile,
-  createTakeClip,
-  discardPendingTake,
-  savePendingTake,
-} from './pendingTake';
+import { createTakeAudioFile, createTakeClip, startCheckpoints } from './pendingTake';
+import { saveTake, type TakeResult } from './saveTake';
 import type { TakeCapture } from './takeCapture';
 import type { TakePlan } from './takePlan';
 
-const CHECKPOINT_INTERVAL_MS = 1000;
+export type { TakeResult };
+
 /** Captured past the end, so that a take which calibration then moves earlier keeps its ending. */
 const POST_ROLL_MS = 160;
-
-export type TakeResult =
-  | { status: 'saved'; placement: Placement }
-  | { status: 'discarded' }
-  /** The audio is on disk. Without a successful retry, the next launch recovers it. */
-  | { status: 'saveFailed'; retrySave(): Promise<TakeResult> };
 
 /** What the grid needs to draw a take in progress. */
 export interface LiveTake {
@@ -37,9 +28,7 @@ export interface Take extends LiveTake {
   plan: TakePlan;
   /** Adds the take as it will be at the end of its plan, for the next loop pass to play. */
   addToDraft(draft: ProjectDocument): void;
-  /** Waits for the input that is still on its way when the transport is at `timelineFrame`. */
-  waitForInput(timelineFrame: number): Promise<void>;
-  /** Stops the capture and saves the take up to `timelineFrame`. Never rejects. */
+  /** Waits for the input up to `timelineFrame`, stops the capture and saves. Never rejects. */
   finishTake(timelineFrame: number): Promise<TakeResult>;
 }
 
@@ -59,9 +48,8 @@ interface TakeOptions extends TakeSchedule {
 export function startTake(context: EngineContext, options: TakeOptions): Take {
   const { editor, capture, plan, outputStartFrame, latencyMs } = options;
   const { sampleRate } = editor.store.getState().document.project;
-  const { peaks } = capture.writer;
   const cell = { trackId: options.pendingTake.trackId, barIndex: plan.startBar };
-  let checkpointDownbeatFrame: number | null = null;
+  const stopCheckpoints = startCheckpoints(context, getPendingTake);
 
   function getDownbeatFrame() {
     const latencyFrames = convertMsToFrames(latencyMs, sampleRate);
@@ -72,74 +60,26 @@ export function startTake(context: EngineContext, options: TakeOptions): Take {
     return { ...options.pendingTake, startBar: plan.startBar, downbeatFrame: getDownbeatFrame() };
   }
 
-  function getEndFileFrame(timelineFrame: number) {
-    return getDownbeatFrame() + Math.min(timelineFrame, plan.endFrame) - plan.startFrame;
-  }
-
-  /** Keeps the pending row in step with the clock estimate, so that a recovered take is in time. */
-  function saveCheckpoint() {
+  function addToDraft(draft: ProjectDocument) {
     const pendingTake = getPendingTake();
-    if (pendingTake.downbeatFrame === checkpointDownbeatFrame) return;
-    try {
-      savePendingTake(context, pendingTake);
-      checkpointDownbeatFrame = pendingTake.downbeatFrame;
-    } catch {
-      // The earlier row still recovers the audio, and the next checkpoint tries again.
-    }
+    const contentEndFrame = pendingTake.downbeatFrame + plan.endFrame - plan.startFrame;
+    const size = { frames: Infinity, contentEndFrame };
+    draft.audioFiles[pendingTake.audioFileId] = createTakeAudioFile(draft, pendingTake, size);
+    placeClip(draft, createTakeClip(draft, pendingTake, editor.createId));
   }
 
-  async function saveTake(endFileFrame: number): Promise<TakeResult> {
-    const pendingTake = getPendingTake();
-    const frames = await capture.writer.finishFile();
-    const contentEndFrame = Math.min(frames, endFileFrame);
-    if (contentEndFrame - pendingTake.downbeatFrame < MIN_TAKE_SECONDS * sampleRate) {
-      await discardPendingTake(context, pendingTake);
-      return { status: 'discarded' };
-    }
-    const { document } = editor.store.getState();
-    const audioFile = createTakeAudioFile(document, pendingTake, { frames, contentEndFrame });
-    const placement = editor.applyEdit(
-      (draft) => placeClip(draft, createTakeClip(draft, pendingTake, editor.createId)),
-      { newAudio: { audioFile, peaks } },
-    );
-    selectCell(editor, cell);
-    return { status: 'saved', placement };
-  }
-
-  async function trySaveTake(endFileFrame: number): Promise<TakeResult> {
-    try {
-      return await saveTake(endFileFrame);
-    } catch {
-      return { status: 'saveFailed', retrySave: () => trySaveTake(endFileFrame) };
-    }
-  }
-
-  saveCheckpoint();
-  const stopCheckpoints = context.services.clock.startInterval(
-    saveCheckpoint,
-    CHECKPOINT_INTERVAL_MS,
-  );
-
-  return {
-    cell,
-    peaks,
-    plan,
-    getDownbeatFrame,
-    addToDraft(draft) {
-      const pendingTake = getPendingTake();
-      const size = { frames: Infinity, contentEndFrame: getEndFileFrame(plan.endFrame) };
-      draft.audioFiles[pendingTake.audioFileId] = createTakeAudioFile(draft, pendingTake, size);
-      placeClip(draft, createTakeClip(draft, pendingTake, editor.createId));
-    },
-    async waitForInput(timelineFrame) {
-      if (timelineFrame < plan.startFrame) return;
+  async function finishTake(timelineFrame: number) {
+    const frameCount = Math.min(timelineFrame, plan.endFrame) - plan.startFrame;
+    if (frameCount >= MIN_TAKE_SECONDS * sampleRate) {
       const postRollFrames = convertMsToFrames(POST_ROLL_MS, sampleRate);
-      await capture.waitForFrames(getEndFileFrame(timelineFrame) + postRollFrames);
-    },
-    finishTake(timelineFrame) {
-      capture.stopCapture();
-      stopCheckpoints();
-      return trySaveTake(getEndFileFrame(timelineFrame));
-    },
-  };
+      await capture.waitForFrames(getDownbeatFrame() + frameCount + postRollFrames);
+    }
+    capture.stopCapture();
+    stopCheckpoints();
+    const result = await saveTake(editor, { capture, pendingTake: getPendingTake(), frameCount });
+    if (result.status === 'saved') selectCell(editor, cell);
+    return result;
+  }
+
+  return { cell, peaks: capture.writer.peaks, plan, getDownbeatFrame, addToDraft, finishTake };
 }

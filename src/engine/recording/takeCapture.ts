@@ -14,6 +14,8 @@ export type CaptureFailure = 'storageLow' | 'writeFailed';
 /** The microphone, streaming into a take's final WAV file. */
 export interface TakeCapture extends InputCapture {
   writer: AudioFileWriter;
+  /** Stops the capture, and deletes its file and its pending row. Never rejects. */
+  discardCapture(): Promise<void>;
 }
 
 interface TakeCaptureOptions {
@@ -35,14 +37,7 @@ export async function startTakeCapture(
     if (await isStorageLow()) onFailure('storageLow');
   }
 
-  if (await isStorageLow()) {
-    throw new AppError(
-      { code: 'storageTooLowToRecord' },
-      `freeByteCount must be at least ${MIN_FREE_BYTES}`,
-    );
-  }
-  savePendingTake(context, pendingTake);
-  try {
+  async function streamInputToFile(): Promise<TakeCapture> {
     const path = getPendingTakePath(pendingTake);
     const writer = await openAudioFileWriter(fileStore, { path, sampleRate });
     const capture = await microphone.startCapture((samples) => {
@@ -51,11 +46,31 @@ export async function startTakeCapture(
     const stopStorageChecks = clock.startInterval(() => {
       checkStorage().catch(context.reportError);
     }, STORAGE_CHECK_INTERVAL_MS);
-    const stopCapture = () => {
+
+    function stopCapture() {
       stopStorageChecks();
       capture.stopCapture();
-    };
-    return { ...capture, writer, stopCapture };
+    }
+
+    async function discardCapture() {
+      stopCapture();
+      // A write that is still queued would create the file again.
+      await Promise.allSettled([writer.finishFile()]);
+      await discardPendingTake(context, pendingTake);
+    }
+
+    return { ...capture, writer, stopCapture, discardCapture };
+  }
+
+  if (await isStorageLow()) {
+    throw new AppError(
+      { code: 'storageTooLowToRecord' },
+      `freeByteCount must be at least ${MIN_FREE_BYTES}`,
+    );
+  }
+  savePendingTake(context, pendingTake);
+  try {
+    return await streamInputToFile();
   } catch (error) {
     await discardPendingTake(context, pendingTake);
     throw error;
