@@ -50,7 +50,10 @@ export interface Clip {
   lengthBars: number;
   /** The source frame that sounds at `startBar`. A negative value is leading silence. */
   offsetFrames: number;
-  /** The exclusive source frame at which the audio ends, unless `lengthBars` ends it first. */
+  /**
+   * The exclusive source frame at which the audio ends, unless `lengthBars` ends it first. A clip
+   * that was split off after the end of its audio is silent, with `endFrames <= offsetFrames`.
+   */
   endFrames: number;
   gain: number;
 }

@@ -6,11 +6,13 @@ import { MAX_GAIN } from '../limits';
 import type { Cell, Clip, CreateId, ProjectDocument } from '../types';
 import { placeClip, type Placement } from './placement';
 
+/** A move before the first bar stops at it. */
 export function moveClip(draft: ProjectDocument, clipId: string, cell: Cell): Placement {
   const clip = { ...draft.clips[clipId] };
-  const isUnmoved = clip.trackId === cell.trackId && clip.startBar === cell.barIndex;
+  const startBar = Math.max(0, cell.barIndex);
+  const isUnmoved = clip.trackId === cell.trackId && clip.startBar === startBar;
   if (isUnmoved) return { clip, replacedClips: [] };
-  return placeClip(draft, { ...clip, trackId: cell.trackId, startBar: cell.barIndex });
+  return placeClip(draft, { ...clip, trackId: cell.trackId, startBar });
 }
 
 export function pasteClip(

@@ -22,9 +22,9 @@ function getFreeRange(document: ProjectDocument, clip: Clip): BarRange {
 /** The widest range of the edge handles: up to a neighbor, or to the last bar that holds audio. */
 export function getResizeLimits(document: ProjectDocument, clip: Clip): BarRange {
   const { project } = document;
-  const { frames } = document.audioFiles[clip.audioFileId];
+  const { contentEndFrame } = document.audioFiles[clip.audioFileId];
   const barCountBefore = clip.offsetFrames > 1 ? countBarsToCover(clip.offsetFrames, project) : 0;
-  const barCountAfter = countBarsToCover(frames - clip.offsetFrames, project);
+  const barCountAfter = countBarsToCover(contentEndFrame - clip.offsetFrames, project);
   const freeRange = getFreeRange(document, clip);
   return {
     startBar: Math.max(freeRange.startBar, clip.startBar - barCountBefore),
@@ -41,8 +41,9 @@ export function resizeClip(draft: ProjectDocument, clipId: string, range: BarRan
 
   const resizedClip = sliceClip(clip, { startBar, endBar }, draft.project);
   if (endBar > getClipEndBar(clip)) {
-    const { frames } = draft.audioFiles[clip.audioFileId];
-    resizedClip.endFrames = Math.min(frames, getSourceFrameAtBar(clip, endBar, draft.project));
+    const { contentEndFrame } = draft.audioFiles[clip.audioFileId];
+    const endBarFrame = getSourceFrameAtBar(clip, endBar, draft.project);
+    resizedClip.endFrames = Math.max(clip.endFrames, Math.min(contentEndFrame, endBarFrame));
   }
   Object.assign(clip, resizedClip);
   growBarCount(draft, endBar);
@@ -50,7 +51,9 @@ export function resizeClip(draft: ProjectDocument, clipId: string, range: BarRan
 
 /** A changed `endFrames` sets `lengthBars` to the audible length, limited by the next clip. */
 export function trimClip(draft: ProjectDocument, clipId: string, trim: ClipTrim): void {
-  const { offsetFrames, endFrames } = trim;
+  // A beat is rarely a whole number of frames, and a fractional frame has no byte offset.
+  const offsetFrames = Math.round(trim.offsetFrames);
+  const endFrames = Math.round(trim.endFrames);
   if (endFrames <= offsetFrames) {
     throw new RangeError(
       `endFrames must exceed offsetFrames ${offsetFrames}, received ${endFrames}`,
