@@ -19,7 +19,8 @@ function encodePcm16(samples: Float32Array, isStereo: boolean): EncodedPcm {
   let clippedPeak = 0;
   for (let index = 0; index < frameCount; index++) {
     let sample = samples[index];
-    if (sample > 1 || sample < -1) {
+    if (!(sample >= -1 && sample <= 1)) {
+      if (Number.isNaN(sample)) sample = 0;
       clippedPeak = Math.max(clippedPeak, Math.abs(sample));
       sample = Math.sign(sample);
     }
@@ -39,7 +40,8 @@ function encodePcm24(samples: Float32Array, isStereo: boolean): EncodedPcm {
   let byteOffset = 0;
   for (let index = 0; index < frameCount; index++) {
     let sample = samples[index];
-    if (sample > 1 || sample < -1) {
+    if (!(sample >= -1 && sample <= 1)) {
+      if (Number.isNaN(sample)) sample = 0;
       clippedPeak = Math.max(clippedPeak, Math.abs(sample));
       sample = Math.sign(sample);
     }
@@ -57,7 +59,10 @@ function encodePcm24(samples: Float32Array, isStereo: boolean): EncodedPcm {
   return { bytes, clippedPeak };
 }
 
-/** Encodes mono `samples` as little-endian PCM, hard-clipped at ±1. Stereo has left = right. */
+/**
+ * Encodes mono `samples` as little-endian PCM, hard-clipped at ±1. Stereo has left = right.
+ * NaN, which an imported floating-point file can hold, becomes silence.
+ */
 export function encodePcm(samples: Float32Array, format: PcmFormat): EncodedPcm {
   const isStereo = format.channelCount === 2;
   return format.bitDepth === 16 ? encodePcm16(samples, isStereo) : encodePcm24(samples, isStereo);

@@ -1,7 +1,14 @@
 import { getClipEndBar, getSourceFrameAtBar } from '../domain/clip';
 import { isClipInRange, listAudibleTracks, listClips } from '../domain/document';
-import { convertBarToFrame } from '../domain/timing';
-import type { AudioFile, Clip, FrameRange, ProjectDocument, Track } from '../domain/types';
+import { convertBarToFrame, convertFrameToBar } from '../domain/timing';
+import type {
+  AudioFile,
+  Clip,
+  FrameRange,
+  ProjectDocument,
+  ProjectTiming,
+  Track,
+} from '../domain/types';
 import type { TimelinePass } from './timeline';
 
 /** Consecutive frames of one file that sound from `startFrame` to `endFrame`. */
@@ -41,6 +48,14 @@ export function createSegment(
   };
 }
 
+/** The song bar at whose start the clip's audio ends, to within one frame of rounding, or null. */
+function findAudioEndBar(clip: Clip, timing: ProjectTiming): number | null {
+  const audioLengthBars = convertFrameToBar(clip.endFrames - clip.offsetFrames, timing);
+  const nearestBar = clip.startBar + Math.round(audioLengthBars);
+  const distanceFrames = Math.abs(getSourceFrameAtBar(clip, nearestBar, timing) - clip.endFrames);
+  return distanceFrames <= 1 ? nearestBar : null;
+}
+
 function createClipSegment(
   { project, audioFiles }: ProjectDocument,
   clip: Clip,
@@ -51,11 +66,13 @@ function createClipSegment(
   const originFrame = getBarFrame(clip.startBar) - clip.offsetFrames;
   const startFrame = getBarFrame(Math.max(clip.startBar, pass.startBar));
   const endFrame = getBarFrame(Math.min(getClipEndBar(clip), pass.endBar));
-  // A clip that reaches its last bar line does so in every pass, however that bar line rounds.
-  const isTrimmed = clip.endFrames < getSourceFrameAtBar(clip, getClipEndBar(clip), project) - 1;
+  // Audio that ends on a bar line does so in every pass, however that bar line rounds.
+  const audioEndBar = findAudioEndBar(clip, project);
+  const audioEndFrame =
+    audioEndBar === null ? originFrame + clip.endFrames : getBarFrame(audioEndBar);
   const sourceRange = {
     startFrame: startFrame - originFrame,
-    endFrame: Math.min(endFrame - originFrame, isTrimmed ? clip.endFrames : Infinity),
+    endFrame: Math.min(endFrame, audioEndFrame) - originFrame,
   };
   const gain = clip.gain * track.volume;
   return createSegment(audioFiles[clip.audioFileId], sourceRange, originFrame, gain);
@@ -96,6 +113,21 @@ function listTrackSegments(
   return segments;
 }
 
+/**
+ * Bars differ in length by one frame, so a file that is cut to whole bars can end one frame before
+ * a bar line. Repeating its last frame there keeps a looped or duplicated file free of a click.
+ */
+function fillRoundingGap(segment: PlaybackSegment, timing: ProjectTiming): PlaybackSegment[] {
+  const { frames } = segment.audioFile;
+  const fileEndFrame = segment.startFrame - segment.sourceStartFrame + frames;
+  if (segment.endFrame < fileEndFrame) return [segment];
+
+  const nearestBar = Math.round(convertFrameToBar(fileEndFrame, timing));
+  const gap = { startFrame: fileEndFrame, endFrame: convertBarToFrame(nearestBar, timing) };
+  if (gap.endFrame - gap.startFrame !== 1) return [segment];
+  return [segment, { ...segment, ...gap, sourceStartFrame: frames - 1, hasFadeIn: false }];
+}
+
 /** Lists what the audible tracks play during `pass`, in timeline frames. */
 export function listPlaybackSegments(
   document: ProjectDocument,
@@ -105,9 +137,10 @@ export function listPlaybackSegments(
   for (const clip of listClips(document)) {
     if (isClipInRange(clip, pass)) (clipsByTrackId[clip.trackId] ??= []).push(clip);
   }
-  return listAudibleTracks(document.tracks).flatMap((track) => {
+  const segments = listAudibleTracks(document.tracks).flatMap((track) => {
     const clips = clipsByTrackId[track.id] ?? [];
     clips.sort((first, second) => first.startBar - second.startBar);
     return listTrackSegments(document, clips, track, pass);
   });
+  return segments.flatMap((segment) => fillRoundingGap(segment, document.project));
 }
