@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { clampNumber } from '../domain/clamp';
 import { validateLatencyMs } from '../domain/latency';
+import { validateBpm } from '../domain/tempo';
 import type { OutputRoute, Settings } from '../domain/types';
 import type { Database } from '../services/database';
 import { runTransaction } from '../storage/database';
@@ -7,7 +9,7 @@ import { loadSettings, upsertSettings } from '../storage/settingsRepository';
 
 export interface SettingsStore {
   store: StoreApi<Settings>;
-  /** Saves first. A failed save throws and changes nothing. */
+  /** Saves first. An invalid `defaultBpm` or a failed save throws and changes nothing. */
   updateSettings(changes: Partial<Settings>): void;
   setRouteLatency(route: OutputRoute, latencyMs: number): void;
 }
@@ -17,6 +19,8 @@ export function createSettingsStore(database: Database): SettingsStore {
 
   function updateSettings(changes: Partial<Settings>) {
     const settings = { ...store.getState(), ...changes };
+    settings.defaultBpm = validateBpm(settings.defaultBpm);
+    settings.metronomeVolume = clampNumber(settings.metronomeVolume, 0, 1);
     runTransaction(database, (transaction) => upsertSettings(transaction, settings));
     store.setState(settings);
   }

@@ -57,7 +57,10 @@ export function insertDocument(transaction: Database, document: ProjectDocument)
   upsertRows(transaction, clips, Object.values(document.clips));
 }
 
-/** Writes only the rows that differ between the documents. Call inside a transaction. */
+/**
+ * Writes the project row, and the other rows that differ between the documents. An edit never
+ * removes an audio file. Call inside a transaction.
+ */
 export function updateDocument(
   transaction: Database,
   before: ProjectDocument,

@@ -20,6 +20,7 @@ export function upsertRows<Table extends DocumentTable>(
   const assignments = columnNames
     .filter((name) => name !== '"id"')
     .map((name) => `${name} = excluded.${name}`);
+  // Without `where true`, SQLite parses `on conflict` as the start of a join constraint.
   database.run(sql`
     insert into ${table} (${sql.raw(columnNames.join(', '))})
     select ${sql.raw(jsonValues.join(', '))} from json_each(${JSON.stringify(rows)}) where true

@@ -97,13 +97,12 @@ export function openEditor({ services, database }: EngineContext, projectId: str
     return document;
   }
 
-  function commitEdit<Result>(
+  function saveAndPublishEdit<Result>(
     recipe: EditRecipe<Result>,
     updateHistory: UpdateHistory,
     newAudio?: NewAudio,
   ): Result {
     const state = store.getState();
-    if (state.previewDocument) store.setState({ previewDocument: null });
     const { editedDocument, inversePatches, result } = runRecipe(state.document, (draft) => {
       if (newAudio) draft.audioFiles[newAudio.audioFile.id] = newAudio.audioFile;
       return recipe(draft);
@@ -113,8 +112,23 @@ export function openEditor({ services, database }: EngineContext, projectId: str
     const hasChanges = inversePatches.length > 0;
     const document = hasChanges ? saveDocument(editedDocument, newAudio) : state.document;
     const history = updateHistory(state.history, inversePatches);
-    store.setState({ document, history, ...constrainSelection(state, document) });
+    const selection = constrainSelection(state, document);
+    // One update, or playback would return to the value from before the preview for a moment.
+    store.setState({ document, previewDocument: null, history, ...selection });
     return result;
+  }
+
+  function commitEdit<Result>(
+    recipe: EditRecipe<Result>,
+    updateHistory: UpdateHistory,
+    newAudio?: NewAudio,
+  ): Result {
+    try {
+      return saveAndPublishEdit(recipe, updateHistory, newAudio);
+    } catch (error) {
+      if (store.getState().previewDocument) store.setState({ previewDocument: null });
+      throw error;
+    }
   }
 
   function revertStep(step: UndoStep | undefined, updateHistory: UpdateHistory) {
@@ -135,7 +149,9 @@ export function openEditor({ services, database }: EngineContext, projectId: str
       return commitEdit(recipe, updateHistory, newAudio);
     },
     previewEdit(recipe) {
-      const { editedDocument } = runRecipe(store.getState().document, recipe);
+      const { document, isTakeActive } = store.getState();
+      const { editedDocument, inversePatches } = runRecipe(document, recipe);
+      if (isTakeActive) assertEditableDuringTake(inversePatches);
       store.setState({ previewDocument: editedDocument });
     },
     undoEdit: () => revertStep(store.getState().history.undoSteps.at(-1), recordUndo),
