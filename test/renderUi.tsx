@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, renderAsync } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { OverlayHost } from '../src/ui/components/OverlayHost';
 import { TRANSITION_MS } from '../src/ui/theme/metrics';
 import { UiProviders } from '../src/ui/UiProviders';
 
@@ -19,7 +20,9 @@ export function PhoneSafeArea({ children }: PropsWithChildren) {
 export async function renderUi(children: ReactNode): Promise<void> {
   await renderAsync(
     <UiProviders>
-      <NavigationContainer>{children}</NavigationContainer>
+      <OverlayHost>
+        <NavigationContainer>{children}</NavigationContainer>
+      </OverlayHost>
     </UiProviders>,
     { wrapper: PhoneSafeArea },
   );

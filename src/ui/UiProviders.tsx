@@ -3,7 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
-import { OverlayHost } from './components/OverlayHost';
 import { createPaperTheme } from './theme/createPaperTheme';
 import { createThemedStyles } from './theme/createThemedStyles';
 import { useAppFonts } from './theme/useAppFonts';
@@ -23,9 +22,7 @@ export function UiProviders({ children }: PropsWithChildren) {
     <GestureHandlerRootView style={styles.root} onLayout={() => SplashScreen.hide()}>
       <StatusBar style="auto" />
       <PaperThemeProvider theme={paperTheme}>
-        <ToastHost>
-          <OverlayHost>{children}</OverlayHost>
-        </ToastHost>
+        <ToastHost>{children}</ToastHost>
       </PaperThemeProvider>
     </GestureHandlerRootView>
   );

@@ -1,3 +1,4 @@
+import { TaskCancelledError } from '../../engine/longTask';
 import { showToast } from '../toast/showToast';
 import { describeError } from './describeError';
 
@@ -10,6 +11,8 @@ export function runAction(action: () => unknown): void {
   }
 }
 
-function showErrorToast(error: unknown): void {
+/** A task that the user cancelled is not a failure. */
+export function showErrorToast(error: unknown): void {
+  if (error instanceof TaskCancelledError) return;
   showToast({ message: describeError(error), isError: true });
 }

@@ -1,0 +1,34 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { TaskControl } from '../../engine/longTask';
+
+/** Runs one long task at a time. Starting another, or unmounting, cancels it. */
+export function useTask() {
+  /** Null while no task runs. */
+  const [progress, setProgress] = useState<number | null>(null);
+  const controllerRef = useRef<AbortController>(null);
+
+  const cancelTask = useCallback(() => controllerRef.current?.abort(), []);
+  useEffect(() => cancelTask, [cancelTask]);
+
+  /** Settles as `task` does, so it rejects with `TaskCancelledError` after a cancellation. */
+  const runTask = useCallback(
+    async <Result>(task: (control: TaskControl) => Promise<Result>): Promise<Result> => {
+      cancelTask();
+      const controller = new AbortController();
+      controllerRef.current = controller;
+      function updateProgress(value: number | null) {
+        if (controllerRef.current === controller) setProgress(value);
+      }
+
+      updateProgress(0);
+      try {
+        return await task({ signal: controller.signal, onProgress: updateProgress });
+      } finally {
+        updateProgress(null);
+      }
+    },
+    [cancelTask],
+  );
+
+  return { progress, runTask, cancelTask };
+}

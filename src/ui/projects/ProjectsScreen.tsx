@@ -1,0 +1,17 @@
+import { createProject } from '../../engine/projects/createProject';
+import { Button } from '../components/Button';
+import { Screen } from '../components/Screen';
+import { useEngine } from '../hooks/useEngine';
+import { runAction } from '../messages/runAction';
+import { useRootNavigation } from '../navigation/routes';
+
+export function ProjectsScreen() {
+  const engine = useEngine();
+  const navigation = useRootNavigation();
+  const openNewProject = () => navigation.navigate('Editor', { projectId: createProject(engine) });
+  return (
+    <Screen title="Projects" hasBottomBar>
+      <Button label="New project" onPress={() => runAction(openNewProject)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { getAudioFileName } from '../../domain/names';
+import type { TakeRecovery } from '../../engine/recording/recoverPendingTakes';
+import { Button } from '../components/Button';
+import { Dialog } from '../components/Dialog';
+import { Text } from '../components/Text';
+import { useOverlay } from '../components/useOverlay';
+import { useEngine } from '../hooks/useEngine';
+
+function describeRecovery(recovery: TakeRecovery): string {
+  if (recovery.status === 'failed') {
+    return "A take couldn't be restored yet. Its audio is safe: free some space and reopen the app.";
+  }
+  const takeName = getAudioFileName(recovery.audioFile);
+  return recovery.isPlaced
+    ? `${takeName} is back on the grid in “${recovery.projectName}”.`
+    : `${takeName} is under Takes in “${recovery.projectName}”, because its bars aren't free.`;
+}
+
+/** Shows once after a launch that found an unfinished take. */
+export function TakeRecoveryDialog() {
+  const { takeRecoveries } = useEngine();
+  const [isOpen, setIsOpen] = useState(takeRecoveries.length > 0);
+  const overlay = useOverlay(() => setIsOpen(false));
+  if (!isOpen) return null;
+
+  const hasFailure = takeRecoveries.some(({ status }) => status === 'failed');
+  return (
+    <Dialog
+      overlay={overlay}
+      title={hasFailure ? 'Unfinished take' : 'Take recovered'}
+      footer={<Button label="OK" onPress={overlay.close} />}
+    >
+      <Text color="textMuted">
+        The app closed before your take was saved. {takeRecoveries.map(describeRecovery).join(' ')}
+      </Text>
+    </Dialog>
+  );
+}

@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+import { advanceAudioTime, launchApp, pressControl } from '../appHarness';
+import { openTestSession } from '../engineHarness';
+import { createFakeServices } from '../fakes/fakeServices';
+
+async function launchWithFailedDatabase() {
+  const services = createFakeServices();
+  jest.spyOn(services.database, 'open').mockRejectedValueOnce(new Error('disk I/O error'));
+  return launchApp(services);
+}
+
+async function launchWithRenderError() {
+  const services = await launchApp();
+  // React logs every error that a boundary catches.
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  services.database.onStatement = (sql) => {
+    if (/^select .* from "audio_files"/.test(sql)) throw new Error('disk I/O error');
+  };
+  await pressControl('New project');
+  services.database.onStatement = () => undefined;
+  consoleError.mockRestore();
+}
+
+it('explains a database that cannot be opened', async () => {
+  await launchWithFailedDatabase();
+
+  expect(screen.getByText("Couldn't open your projects")).toBeOnTheScreen();
+});
+
+it('opens the database again on Retry', async () => {
+  const services = await launchWithFailedDatabase();
+
+  await pressControl('Retry');
+  await advanceAudioTime(services, 0);
+
+  expect(await screen.findByText('New project')).toBeOnTheScreen();
+});
+
+it('explains a render error', async () => {
+  await launchWithRenderError();
+
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+});
+
+it('returns to the projects on Retry after a render error', async () => {
+  await launchWithRenderError();
+
+  await pressControl('Retry');
+
+  expect(screen.getByText('New project')).toBeOnTheScreen();
+});
+
+it('tells the user about a take that it recovered', async () => {
+  const { services, startTake } = await openTestSession();
+  await startTake();
+  await services.clock.advanceTime(1);
+  services.clock.clearTasks();
+
+  await launchApp(services);
+
+  expect(screen.getByText(/Take 1 is back on the grid in “Idea 1”/)).toBeOnTheScreen();
+});

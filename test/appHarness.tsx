@@ -1,0 +1,61 @@
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { App } from '../src/App';
+import type { ProjectDocument } from '../src/domain/types';
+import { openDatabase } from '../src/storage/database';
+import { createFakeServices, type FakeServices } from './fakes/fakeServices';
+import { finishTransition, PhoneSafeArea } from './renderUi';
+import { storeProject, type GetFileSample } from './storeProject';
+
+// Jest's timers drive the interface's animations. The fake clock drives the engine.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
+/** Renders the whole app on a simulated phone, and resolves when its start-up has ended. */
+export async function launchApp(services = createFakeServices()): Promise<FakeServices> {
+  await renderAsync(<App services={services} />, { wrapper: PhoneSafeArea });
+  while (screen.queryByText('Opening your ideas…')) await advanceAudioTime(services, 0);
+  await finishTransition();
+  return services;
+}
+
+/** Ends the app as the app switcher does, and launches it again on the same phone. */
+export async function relaunchApp(services: FakeServices): Promise<void> {
+  services.clock.clearTasks();
+  await screen.unmountAsync();
+  services.clock.clearTasks();
+  await launchApp(services);
+}
+
+export async function launchAppWithProjects(
+  documents: ProjectDocument[],
+  getSample?: GetFileSample,
+): Promise<FakeServices> {
+  const services = createFakeServices();
+  const storage = {
+    database: await openDatabase(services.database),
+    fileStore: services.fileStore,
+  };
+  for (const document of documents) await storeProject(storage, document, getSample);
+  return launchApp(services);
+}
+
+/** Launches the app with `document` stored, and opens it from the list. */
+export async function openProject(
+  document: ProjectDocument,
+  getSample?: GetFileSample,
+): Promise<FakeServices> {
+  const services = await launchAppWithProjects([document], getSample);
+  await fireEventAsync.press(screen.getByText(document.project.name));
+  await finishTransition();
+  return services;
+}
+
+/** Presses the control with this accessibility label or caption, and waits for any transition. */
+export async function pressControl(name: string | RegExp): Promise<void> {
+  const control = screen.queryByRole('button', { name }) ?? screen.queryByLabelText(name);
+  await fireEventAsync.press(control ?? screen.getByText(name));
+  await finishTransition();
+}
+
+export async function advanceAudioTime(services: FakeServices, durationSeconds: number) {
+  await act(() => services.clock.advanceTime(durationSeconds));
+}
