@@ -9,10 +9,14 @@ import { storeProject, type GetFileSample } from './storeProject';
 /** Starts the real engine. With the `services` of an earlier engine, it is a relaunch after a kill. */
 export async function startTestEngine(services: FakeServices = createFakeServices()) {
   services.clock.clearTasks();
+  await services.audioInput.close();
+  await services.audioOutput.close();
   const reportedErrors: unknown[] = [];
   const engine = await startEngine(services, (error) => reportedErrors.push(error));
   return { engine, services, reportedErrors };
 }
+
+export type TestSession = Awaited<ReturnType<typeof openTestSession>>;
 
 /** Stores `document` on a new simulated phone and opens it. */
 export async function openTestSession(

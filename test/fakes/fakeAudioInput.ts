@@ -9,10 +9,15 @@ interface InputStream {
   sampleRate: number;
   listener: AudioInputListener;
   originSeconds: number;
+  isDelivering: boolean;
 }
 
 export interface FakeAudioInput extends AudioInput {
   isOpen(): boolean;
+  /** Reports a failure of the open microphone, and delivers no further block. */
+  emitError(): void;
+  /** Delivers no further block and reports nothing, as during a call on iOS. */
+  stopDelivery(): void;
 }
 
 /** Captures the room and the delayed output. Closing it discards the undelivered blocks. */
@@ -39,21 +44,40 @@ export function createFakeAudioInput(
     const burstCount = Math.ceil(endFrame / hardware.inputBurstFrameCount);
     const readySeconds = originSeconds + (burstCount * hardware.inputBurstFrameCount) / sampleRate;
     clock.scheduleTask(readySeconds + hardware.getCallbackJitterSeconds(), () => {
-      if (stream !== openStream) return;
+      if (stream !== openStream || !stream.isDelivering) return;
       scheduleDelivery(stream, endFrame);
       stream.listener.onBlock(captureBlock(originSeconds + startFrame / sampleRate, sampleRate));
     });
   }
 
+  function getFirstFrameSeconds(sampleRate: number) {
+    const readySeconds = clock.getMonotonicSeconds() + hardware.inputStartDelaySeconds;
+    if (!hardware.hasSharedBursts) return readySeconds;
+    const burstSeconds = hardware.outputBurstFrameCount / sampleRate;
+    const burstCount = Math.ceil((readySeconds - output.convertFrameToTime(0)) / burstSeconds);
+    return output.convertFrameToTime(burstCount * hardware.outputBurstFrameCount);
+  }
+
+  function stopDelivery() {
+    if (openStream) openStream.isDelivering = false;
+  }
+
   return {
     async open(sampleRate, listener) {
-      const originSeconds = clock.getMonotonicSeconds() + hardware.inputStartDelaySeconds;
-      openStream = { sampleRate, listener, originSeconds };
+      output.pauseClock(hardware.engineRestartSeconds);
+      const originSeconds = getFirstFrameSeconds(sampleRate);
+      openStream = { sampleRate, listener, originSeconds, isDelivering: true };
       scheduleDelivery(openStream, 0);
     },
     async close() {
+      if (openStream) output.pauseClock(hardware.engineRestartSeconds);
       openStream = null;
     },
     isOpen: () => openStream !== null,
+    emitError() {
+      stopDelivery();
+      openStream?.listener.onError(new Error('the input device was disconnected'));
+    },
+    stopDelivery,
   };
 }

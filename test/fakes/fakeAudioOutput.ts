@@ -14,6 +14,9 @@ export interface FakeAudioOutput extends AudioOutput {
   renderFrames(startFrame: number, frameCount: number): Float32Array;
   /** The frame whose nominal time is `timeSeconds` of the fake clock. */
   convertTimeToFrame(timeSeconds: number): number;
+  convertFrameToTime(frame: number): number;
+  /** Holds the clock, which delays every later frame, as a restart of the audio engine does. */
+  pauseClock(durationSeconds: number): void;
   /** Stops the clock until the output is closed, as a failed engine restart does. */
   freezeClock(): void;
   isOpen(): boolean;
@@ -24,6 +27,7 @@ export function createFakeAudioOutput(clock: FakeClock, hardware: AudioHardware)
   let isOpen = false;
   let sampleRate = 48_000;
   let originSeconds = 0;
+  let pausedFrame = 0;
   let frozenFrame: number | null = null;
   let blocks: OutputBlock[] = [];
 
@@ -32,7 +36,7 @@ export function createFakeAudioOutput(clock: FakeClock, hardware: AudioHardware)
 
   function getCurrentFrame() {
     const frame = convertTimeToFrame(clock.getMonotonicSeconds());
-    return frozenFrame ?? frame - (frame % hardware.outputBurstFrameCount);
+    return frozenFrame ?? Math.max(pausedFrame, frame - (frame % hardware.outputBurstFrameCount));
   }
 
   function assertSchedulable(frame: number) {
@@ -47,6 +51,7 @@ export function createFakeAudioOutput(clock: FakeClock, hardware: AudioHardware)
       isOpen = true;
       sampleRate = requestedSampleRate;
       originSeconds = clock.getMonotonicSeconds();
+      pausedFrame = 0;
       frozenFrame = null;
       blocks = [];
     },
@@ -75,6 +80,11 @@ export function createFakeAudioOutput(clock: FakeClock, hardware: AudioHardware)
       return output;
     },
     convertTimeToFrame,
+    convertFrameToTime: (frame) => originSeconds + frame / sampleRate,
+    pauseClock(durationSeconds) {
+      pausedFrame = getCurrentFrame();
+      originSeconds += durationSeconds;
+    },
     freezeClock() {
       frozenFrame = getCurrentFrame();
     },

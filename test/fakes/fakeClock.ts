@@ -12,6 +12,11 @@ export interface FakeClock extends Clock {
   advanceUntilSettled<Result>(promise: Promise<Result>): Promise<Result>;
   /** Lets time pass without running a task, as a blocked JavaScript thread does. */
   stallThread(durationSeconds: number): void;
+  /** `getFireSeconds` returns when a timer that is due at `dueSeconds` fires. Initially on time. */
+  setTimerModel(getFireSeconds: (dueSeconds: number) => number): void;
+  /** Holds back timers, but not input callbacks, as Android does in the background. */
+  suspendTimers(): void;
+  resumeTimers(): void;
   /** Drops every task, as the end of the process does. */
   clearTasks(): void;
 }
@@ -20,16 +25,26 @@ export interface FakeClock extends Clock {
 export function createFakeClock(): FakeClock {
   let nowSeconds = 0;
   let tasks: { dueSeconds: number; callback: () => void }[] = [];
+  let getTimerFireSeconds = (dueSeconds: number) => dueSeconds;
+  /** Null unless timers are suspended. */
+  let overdueTimers: (() => void)[] | null = null;
 
   function scheduleTask(dueSeconds: number, callback: () => void) {
     tasks.push({ dueSeconds, callback });
     tasks.sort((first, second) => first.dueSeconds - second.dueSeconds);
   }
 
+  function scheduleTimer(durationMs: number, callback: () => void) {
+    scheduleTask(getTimerFireSeconds(nowSeconds + durationMs / 1000), () => {
+      if (overdueTimers) overdueTimers.push(callback);
+      else callback();
+    });
+  }
+
   function startInterval(callback: () => void, intervalMs: number) {
     let isActive = true;
     function scheduleNextCall() {
-      scheduleTask(nowSeconds + intervalMs / 1000, () => {
+      scheduleTimer(intervalMs, () => {
         if (!isActive) return;
         scheduleNextCall();
         callback();
@@ -65,8 +80,7 @@ export function createFakeClock(): FakeClock {
     getMonotonicSeconds: () => nowSeconds,
     getCurrentDate: () => new Date(START_DATE_MS + nowSeconds * 1000),
     startInterval,
-    waitForMs: (durationMs) =>
-      new Promise((resolve) => scheduleTask(nowSeconds + durationMs / 1000, resolve)),
+    waitForMs: (durationMs) => new Promise((resolve) => scheduleTimer(durationMs, resolve)),
     yieldToEventLoop: () => Promise.resolve(),
     scheduleTask,
     advanceTime,
@@ -74,8 +88,19 @@ export function createFakeClock(): FakeClock {
     stallThread(durationSeconds) {
       nowSeconds += durationSeconds;
     },
+    setTimerModel(getFireSeconds) {
+      getTimerFireSeconds = getFireSeconds;
+    },
+    suspendTimers() {
+      overdueTimers ??= [];
+    },
+    resumeTimers() {
+      overdueTimers?.forEach((callback) => scheduleTask(nowSeconds, callback));
+      overdueTimers = null;
+    },
     clearTasks() {
       tasks = [];
+      overdueTimers = null;
     },
   };
 }
