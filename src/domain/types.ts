@@ -29,6 +29,12 @@ export interface Project extends ProjectTiming {
   updatedAt: string;
 }
 
+/** What the project list shows and searches. */
+export type ProjectSummary = Pick<
+  Project,
+  'id' | 'name' | 'bpm' | 'barCount' | 'notes' | 'updatedAt'
+>;
+
 export interface Track {
   id: string;
   projectId: string;

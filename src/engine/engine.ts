@@ -3,6 +3,7 @@ import { openDatabase } from '../storage/database';
 import type { EngineContext } from './context';
 import { createAudioDevice } from './playback/audioDevice';
 import { createAudition, type Audition } from './playback/audition';
+import { createProjectList } from './projects/projectList';
 import { recoverPendingTakes, type TakeRecovery } from './recording/recoverPendingTakes';
 import { createSettingsStore } from './settingsStore';
 
@@ -22,6 +23,7 @@ export async function startEngine(
     services,
     database,
     settings: createSettingsStore(database),
+    projectList: createProjectList(database),
     audioDevice: createAudioDevice(services, reportError),
     reportError,
   };

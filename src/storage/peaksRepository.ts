@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Peaks } from '../domain/types';
 import type { Database } from '../services/database';
 import { audioPeaks } from './schema';
@@ -10,4 +10,13 @@ export function loadPeaks(database: Database, audioFileId: string): Peaks {
 
 export function insertPeaks(transaction: Database, audioFileId: string, peaks: Peaks): void {
   transaction.insert(audioPeaks).values({ audioFileId, peaks }).run();
+}
+
+/** Copies inside SQLite, so that the JSON is not parsed. */
+export function copyPeaks(transaction: Database, sourceId: string, destinationId: string): void {
+  const sourceRow = transaction
+    .select({ audioFileId: sql`${destinationId}`.as('audio_file_id'), peaks: audioPeaks.peaks })
+    .from(audioPeaks)
+    .where(eq(audioPeaks.audioFileId, sourceId));
+  transaction.insert(audioPeaks).select(sourceRow).run();
 }

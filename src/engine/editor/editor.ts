@@ -12,11 +12,11 @@ import {
   type UndoHistory,
   type UndoStep,
 } from '../../domain/undoHistory';
-import { runTransaction } from '../../storage/database';
 import { loadDocument, updateDocument } from '../../storage/documentRepository';
 import { insertPeaks, loadPeaks } from '../../storage/peaksRepository';
 import { deletePendingTake } from '../../storage/pendingTakeRepository';
 import type { EngineContext } from '../context';
+import { runProjectTransaction } from '../projects/projectTransaction';
 import { constrainSelection, type EditorState } from './editorState';
 import { assertEditableDuringTake } from './takeLock';
 
@@ -79,7 +79,8 @@ function createInitialState(document: ProjectDocument): EditorState {
   };
 }
 
-export function openEditor({ services, database }: EngineContext, projectId: string): Editor {
+export function openEditor(context: EngineContext, projectId: string): Editor {
+  const { services, database } = context;
   // Immer skips frozen objects, so freezing now keeps the first edit as fast as the later ones.
   const initialDocument = freeze(loadDocument(database, projectId), true);
   const store = createStore(() => createInitialState(initialDocument));
@@ -88,7 +89,7 @@ export function openEditor({ services, database }: EngineContext, projectId: str
   function saveDocument(editedDocument: ProjectDocument, newAudio?: NewAudio): ProjectDocument {
     const updatedAt = services.clock.getCurrentDate().toISOString();
     const document = { ...editedDocument, project: { ...editedDocument.project, updatedAt } };
-    runTransaction(database, (transaction) => {
+    runProjectTransaction(context, [projectId], (transaction) => {
       updateDocument(transaction, store.getState().document, document);
       if (!newAudio) return;
       insertPeaks(transaction, newAudio.audioFile.id, newAudio.peaks);

@@ -1,12 +1,13 @@
 import { createProjectDocument } from '../../domain/defaults';
 import { getNextNumberedName } from '../../domain/names';
-import { runTransaction } from '../../storage/database';
 import { insertDocument } from '../../storage/documentRepository';
 import { listProjectNames } from '../../storage/projectRepository';
 import type { EngineContext } from '../context';
+import { runProjectTransaction } from './projectTransaction';
 
 /** Returns the new project's id. */
-export function createProject({ services, database, settings }: EngineContext): string {
+export function createProject(context: EngineContext): string {
+  const { services, database, settings } = context;
   const document = createProjectDocument(
     {
       name: getNextNumberedName('Idea', listProjectNames(database)),
@@ -16,6 +17,9 @@ export function createProject({ services, database, settings }: EngineContext): 
     },
     services.createId,
   );
-  runTransaction(database, (transaction) => insertDocument(transaction, document));
-  return document.project.id;
+  const projectId = document.project.id;
+  runProjectTransaction(context, [projectId], (transaction) =>
+    insertDocument(transaction, document),
+  );
+  return projectId;
 }
