@@ -12,6 +12,9 @@ export type Failure =
   | { code: 'databaseWriteFailed' }
   | { code: 'storageTooLowToRecord' }
   | { code: 'insufficientStorage'; requiredByteCount: number }
+  | { code: 'importUnreadable' }
+  | { code: 'importTooLarge' }
+  | { code: 'importTooLong' }
   | { code: 'microphoneUnavailable' }
   | { code: 'audioInterrupted' }
   | { code: 'audioOutputUnavailable' };

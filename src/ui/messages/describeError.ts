@@ -1,7 +1,9 @@
 import { AppError, type Failure } from '../../domain/errors';
 import {
+  MAX_AUDIO_SECONDS,
   MAX_BAR_COUNT,
   MAX_BPM,
+  MAX_IMPORT_BYTES,
   MAX_NAME_LENGTH,
   MIN_BPM,
   MIN_FREE_BYTES,
@@ -41,6 +43,12 @@ function describeFailure(failure: Failure): string {
       return `Recording needs ${formatByteSize(MIN_FREE_BYTES)} of free space. Free some up and try again.`;
     case 'insufficientStorage':
       return `This needs ${formatByteSize(failure.requiredByteCount)} of free space. Free some up and try again.`;
+    case 'importUnreadable':
+      return "Couldn't read this file";
+    case 'importTooLarge':
+      return `This file is too large. Pick one of up to ${formatByteSize(MAX_IMPORT_BYTES)}.`;
+    case 'importTooLong':
+      return `This file is too long. Pick one of up to ${MAX_AUDIO_SECONDS / 60} minutes.`;
     case 'microphoneUnavailable':
       return "The microphone isn't available. Another app or a call may be using it.";
     case 'audioInterrupted':

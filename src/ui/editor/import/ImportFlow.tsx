@@ -1,0 +1,44 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { MAX_BAR_COUNT } from '../../../domain/limits';
+import { importAudio } from '../../../engine/import/importAudio';
+import { useOverlay } from '../../components/useOverlay';
+import { useEngine } from '../../hooks/useEngine';
+import { useTask } from '../../hooks/useTask';
+import { showErrorToast } from '../../messages/runAction';
+import { showToast } from '../../toast/showToast';
+import { useEditorSession } from '../useEditorSession';
+import { ImportProgressDialog } from './ImportProgressDialog';
+
+/** Opens the file picker when it mounts, and imports the picked file at the selected cell. */
+export function ImportFlow({ onClose }: { onClose: () => void }) {
+  const engine = useEngine();
+  const { editor, transport } = useEditorSession();
+  const { progress, runTask, cancelTask } = useTask();
+  const overlay = useOverlay(onClose);
+  const [fileName, setFileName] = useState<string | null>(null);
+
+  const pickAndImportFile = useEffectEvent(async () => {
+    try {
+      await transport.stopTransport();
+      const file = await engine.services.filePicker.pickFile('audio');
+      if (!file) return onClose();
+      setFileName(file.name);
+      const result = await runTask((control) => importAudio(engine, editor, file, control));
+      if (result.isCutAtBarLimit)
+        showToast({ message: `The clip was cut at bar ${MAX_BAR_COUNT}` });
+    } catch (error) {
+      showErrorToast(error);
+    }
+    overlay.close();
+  });
+
+  useEffect(() => void pickAndImportFile(), []);
+
+  // Cancel and Android's Back both close the dialog.
+  useEffect(() => {
+    if (overlay.isClosing) cancelTask();
+  }, [overlay.isClosing, cancelTask]);
+
+  if (fileName === null) return null;
+  return <ImportProgressDialog overlay={overlay} fileName={fileName} progress={progress ?? 0} />;
+}
