@@ -1,5 +1,7 @@
 import type { FilePath } from '../services/fileStore';
 
+export const PROJECTS_DIRECTORY_PATH = 'documents/projects';
+
 /** The value of `AudioFile.path`. */
 export function getAudioFilePath(projectId: string, audioFileId: string): string {
   return `projects/${projectId}/${audioFileId}.wav`;
@@ -11,5 +13,5 @@ export function resolveAudioFilePath(path: string): FilePath {
 }
 
 export function getProjectDirectoryPath(projectId: string): FilePath {
-  return `documents/projects/${projectId}`;
+  return `${PROJECTS_DIRECTORY_PATH}/${projectId}`;
 }
