@@ -9,6 +9,7 @@ export type Failure =
   | { code: 'clipTooShortToSplit' }
   | { code: 'latencyOutOfRange'; minimumMs: number; maximumMs: number }
   | { code: 'editDuringTake' }
+  | { code: 'nothingToPlay' }
   | { code: 'databaseWriteFailed' }
   | { code: 'storageTooLowToRecord' }
   | { code: 'insufficientStorage'; requiredByteCount: number }

@@ -37,6 +37,8 @@ function describeFailure(failure: Failure): string {
       return `Pick an offset from ${failure.minimumMs} to ${failure.maximumMs} ms`;
     case 'editDuringTake':
       return 'Stop recording to change this';
+    case 'nothingToPlay':
+      return 'Nothing to play. Open the project to unmute or turn up a track.';
     case 'databaseWriteFailed':
       return "Couldn't save that change. Check your free space and try again.";
     case 'storageTooLowToRecord':
