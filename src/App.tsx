@@ -4,6 +4,7 @@ import type { Services } from './services/services';
 import { OverlayHost } from './ui/components/OverlayHost';
 import { EngineProvider } from './ui/hooks/useEngine';
 import { RootNavigator } from './ui/navigation/RootNavigator';
+import { MicrophoneAccessHost } from './ui/permission/MicrophoneAccessHost';
 import { DatabaseErrorScreen, RenderErrorScreen } from './ui/startup/ErrorScreens';
 import { LoadingScreen } from './ui/startup/LoadingScreen';
 import { TakeRecoveryDialog } from './ui/startup/TakeRecoveryDialog';
@@ -24,7 +25,9 @@ export function App({ services }: { services: Services }) {
         <ErrorBoundary FallbackComponent={RenderErrorScreen}>
           <EngineProvider value={startup.engine}>
             <OverlayHost>
-              <RootNavigator />
+              <MicrophoneAccessHost>
+                <RootNavigator />
+              </MicrophoneAccessHost>
               <TakeRecoveryDialog />
             </OverlayHost>
           </EngineProvider>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radii } from '../theme/metrics';
@@ -13,12 +14,14 @@ const BOTTOM_MARGIN = 10;
 interface ActionBarProps {
   /** Drawn before the items, as in "Bars 3–4". */
   label?: string;
+  /** A control between the label and the items. */
+  children?: ReactNode;
   items: readonly ActionItem[];
   style?: StyleProp<ViewStyle>;
 }
 
 /** Floats over the bottom 70 points of its parent, and keeps toasts above itself. */
-export function ActionBar({ label, items, style }: ActionBarProps) {
+export function ActionBar({ label, children, items, style }: ActionBarProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   useToastInset(BAR_HEIGHT + BOTTOM_MARGIN);
@@ -26,10 +29,11 @@ export function ActionBar({ label, items, style }: ActionBarProps) {
   return (
     <View role="toolbar" style={[styles.bar, style]}>
       {label !== undefined && (
-        <Text weight="semibold" numberOfLines={1} style={styles.label}>
+        <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle" style={styles.label}>
           {label}
         </Text>
       )}
+      {children}
       {items.map(({ icon: Icon, label: caption, onPress, isDestructive, isDisabled }) => {
         const color = isDestructive ? 'record' : 'text';
         return (

@@ -11,11 +11,17 @@ export interface ToastOptions {
   /** Stays until it is dismissed, replaced or hidden by `hideToast`. */
   isPersistent?: boolean;
   isError?: boolean;
+  /** Lets `hideTaggedToast` hide this toast when its actions no longer apply. */
+  tag?: string;
 }
+
+/** The library shows one toast for the whole app, and does not tell which. */
+let latestTag: string | undefined;
 
 /** Replaces the current toast, if any. */
 export function showToast(options: ToastOptions): void {
   const { message, actions = [], isPersistent = false, isError = false } = options;
+  latestTag = options.tag;
   Toast.show({
     props: options,
     autoHide: !isPersistent,
@@ -26,4 +32,10 @@ export function showToast(options: ToastOptions): void {
 
 export function hideToast(): void {
   Toast.hide();
+}
+
+export function hideTaggedToast(tag: string): void {
+  if (latestTag !== tag) return;
+  latestTag = undefined;
+  hideToast();
 }
