@@ -1,6 +1,6 @@
-import type { Patch } from 'immer';
+import { applyPatches, produce, type Patch } from 'immer';
 import { MAX_UNDO_STEPS } from './limits';
-import type { Project } from './types';
+import type { Project, ProjectDocument } from './types';
 
 export interface UndoStep {
   /** Applying these reverts the step. */
@@ -59,5 +59,40 @@ export function recordRedo(history: UndoHistory, undoPatches: Patch[]): UndoHist
   return {
     undoSteps: [...history.undoSteps, { patches: undoPatches.filter(isPatchUndoable) }],
     redoSteps: history.redoSteps.slice(0, -1),
+  };
+}
+
+/** Extends each step by the corrected value of every clip that it restores. */
+function correctSteps(
+  steps: UndoStep[],
+  document: ProjectDocument,
+  correctDraft: (draft: ProjectDocument) => void,
+): UndoStep[] {
+  const correctedSteps: UndoStep[] = [];
+  let restoredDocument = document;
+  for (const step of [...steps].reverse()) {
+    const previousClips = restoredDocument.clips;
+    restoredDocument = applyPatches(restoredDocument, step.patches);
+    const correctedClips = produce(restoredDocument, correctDraft).clips;
+    const clipPatches = Object.values(restoredDocument.clips)
+      .filter((clip) => clip !== previousClips[clip.id])
+      .map(({ id }): Patch => ({ op: 'replace', path: ['clips', id], value: correctedClips[id] }));
+    correctedSteps.unshift({ ...step, patches: [...step.patches, ...clipPatches] });
+  }
+  return correctedSteps;
+}
+
+/**
+ * Adds no step for a correction, and applies it to the clips that the existing steps hold, or Undo
+ * and Redo would restore them uncorrected. `document` is the state before the correction.
+ */
+export function recordCorrection(
+  history: UndoHistory,
+  document: ProjectDocument,
+  correctDraft: (draft: ProjectDocument) => void,
+): UndoHistory {
+  return {
+    undoSteps: correctSteps(history.undoSteps, document, correctDraft),
+    redoSteps: correctSteps(history.redoSteps, document, correctDraft),
   };
 }

@@ -6,6 +6,7 @@ import { clampLoop } from '../../domain/edits/projectEdits';
 import type { AudioFile, CreateId, Peaks, ProjectDocument } from '../../domain/types';
 import {
   EMPTY_HISTORY,
+  recordCorrection,
   recordEdit,
   recordRedo,
   recordUndo,
@@ -36,7 +37,7 @@ export interface NewAudio {
 interface EditOptions {
   /** Consecutive edits with the same key are one undo step. */
   undoGroupKey?: string;
-  /** False for a correction that Undo must not revert. */
+  /** False for a correction that Undo must not revert. Its recipe also runs on earlier documents. */
   isUndoable?: boolean;
   /** Added to the document before the recipe runs, and saved in the same transaction. */
   newAudio?: NewAudio;
@@ -145,8 +146,11 @@ export function openEditor(context: EngineContext, projectId: string): Editor {
     events: mitt(),
     createId: services.createId,
     applyEdit(recipe, { undoGroupKey, isUndoable = true, newAudio } = {}) {
+      const { document } = store.getState();
       const updateHistory: UpdateHistory = (history, patches) =>
-        isUndoable ? recordEdit(history, { patches, groupKey: undoGroupKey }) : history;
+        isUndoable
+          ? recordEdit(history, { patches, groupKey: undoGroupKey })
+          : recordCorrection(history, document, (draft) => void recipe(draft));
       return commitEdit(recipe, updateHistory, newAudio);
     },
     previewEdit(recipe) {

@@ -1,9 +1,10 @@
 import { buildAudioFile, buildClip } from '../../../test/builders';
 import { openTestEditor } from '../../../test/editorHarness';
-import { moveClip } from '../../domain/edits/clipEdits';
+import { deleteClip, moveClip, shiftAudioFile } from '../../domain/edits/clipEdits';
 import { placeClip } from '../../domain/edits/placement';
 import { setBarCount, setBpm, setLoopRange } from '../../domain/edits/projectEdits';
 import { moveTrack } from '../../domain/edits/trackEdits';
+import { trimClip } from '../../domain/edits/trimEdits';
 import type { Editor } from './editor';
 import { selectBar } from './selectionCommands';
 
@@ -115,4 +116,37 @@ it('does not revert an edit that is marked as not undoable', async () => {
   editor.undoEdit();
 
   expect(getDocument().project.bpm).toBe(90);
+});
+
+describe('after a latency correction of 300 frames', () => {
+  function correctLatency(editor: Editor) {
+    editor.applyEdit((draft) => shiftAudioFile(draft, 'audio-1', 300), { isUndoable: false });
+  }
+
+  it('restores every earlier version of a clip with the correction', async () => {
+    const { editor, getDocument } = await openTestEditor();
+    editor.applyEdit((draft) =>
+      trimClip(draft, 'clip-1', { offsetFrames: 1_000, endFrames: 9_000 }),
+    );
+    editor.applyEdit((draft) => deleteClip(draft, 'clip-1'));
+    correctLatency(editor);
+
+    const restoredOffsetFrames = [1, 2].map(() => {
+      editor.undoEdit();
+      return getDocument().clips['clip-1'].offsetFrames;
+    });
+
+    expect(restoredOffsetFrames).toEqual([1_300, 300]);
+  });
+
+  it('redoes a placement with the correction', async () => {
+    const { editor, getDocument } = await openTestEditor();
+    editor.applyEdit((draft) => placeClip(draft, buildClip({ id: 'take', startBar: 4 })));
+    editor.undoEdit();
+    correctLatency(editor);
+
+    editor.redoEdit();
+
+    expect(getDocument().clips.take.offsetFrames).toBe(300);
+  });
 });
