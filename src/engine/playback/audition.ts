@@ -5,7 +5,7 @@ import type { FileStore } from '../../services/fileStore';
 import type { EngineContext } from '../context';
 import type { AudioClient } from './audioDevice';
 import { startBlockScheduler, type BlockScheduler, type BlockSource } from './blockScheduler';
-import { createSegmentSource, offsetSource } from './blockSources';
+import { createSegmentSource, offsetSource, truncateSource } from './blockSources';
 
 export interface AuditionSound {
   sampleRate: number;
@@ -80,7 +80,7 @@ export function createAudition({ services, audioDevice, reportError }: EngineCon
       const scheduler = await startBlockScheduler(
         services.audioOutput,
         sampleRate,
-        offsetSource(source, range.startFrame),
+        offsetSource(truncateSource(source, range.endFrame), range.startFrame),
         handleRenderError,
       );
       playback = { scheduler, range };

@@ -63,6 +63,14 @@ export function addClickTrack(source: BlockSource, options: ClickOptions): Block
   };
 }
 
+/** The result is silent from `endFrame` on. */
+export function truncateSource(source: BlockSource, endFrame: number): BlockSource {
+  return async (range) => {
+    const samples = await source(range);
+    return samples.fill(0, Math.max(0, endFrame - range.startFrame));
+  };
+}
+
 /** Frame 0 of the result is `originFrame` of `source`. */
 export function offsetSource(source: BlockSource, originFrame: number): BlockSource {
   return ({ startFrame, endFrame }) =>

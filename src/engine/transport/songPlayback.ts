@@ -30,12 +30,30 @@ interface SongPlaybackOptions {
   onError(error: unknown): void;
 }
 
+function getAudibleDocument(state: EditorState): ProjectDocument {
+  return state.previewDocument ?? state.document;
+}
+
+/** Mixing again discards the lookahead, so selection and typing in the notes must not cause it. */
+function hasMixChanged(stateBefore: EditorState, stateAfter: EditorState): boolean {
+  const before = getAudibleDocument(stateBefore);
+  const after = getAudibleDocument(stateAfter);
+  return (
+    stateBefore.isTakeActive !== stateAfter.isTakeActive ||
+    before.tracks !== after.tracks ||
+    before.clips !== after.clips ||
+    before.project.metronomeOn !== after.project.metronomeOn ||
+    before.project.barCount !== after.project.barCount ||
+    hasTimelineChanged(before.project, after.project)
+  );
+}
+
 function getPassDocument(
   state: EditorState,
   loopedTake: Take | null,
   pass: TimelinePass,
 ): ProjectDocument {
-  const document = state.previewDocument ?? state.document;
+  const document = getAudibleDocument(state);
   if (!state.isTakeActive) return document;
   if (loopedTake && pass.barOffset > loopedTake.plan.barOffset) {
     return produce(document, loopedTake.addToDraft);
@@ -86,14 +104,10 @@ export async function startSongPlayback(
   const getStreamFrame = () => Math.max(0, scheduler.getStreamFrame());
 
   function followEditor(state: EditorState) {
-    const isMixUnchanged =
-      state.document === mixedState.document &&
-      state.previewDocument === mixedState.previewDocument &&
-      state.isTakeActive === mixedState.isTakeActive;
-    if (isMixUnchanged) return;
+    if (!hasMixChanged(mixedState, state)) return;
 
-    const { project } = state.document;
-    if (hasTimelineChanged(mixedState.document.project, project)) {
+    const { project } = getAudibleDocument(state);
+    if (hasTimelineChanged(getAudibleDocument(mixedState).project, project)) {
       const streamFrame = getStreamFrame();
       const barPosition = getSongPosition(timeline, originFrame + streamFrame);
       timeline = createTimelineAtPosition(project, barPosition);
