@@ -1,7 +1,8 @@
-import { count, desc, eq, sql } from 'drizzle-orm';
+import { and, count, desc, eq, exists, sql } from 'drizzle-orm';
+import { MAX_THUMBNAIL_ROW_COUNT, type ThumbnailClip } from '../domain/thumbnail';
 import type { ProjectSummary } from '../domain/types';
 import type { Database } from '../services/database';
-import { audioFiles, projects } from './schema';
+import { audioFiles, clips, projects, tracks } from './schema';
 
 export function listProjectNames(database: Database): string[] {
   const rows = database.select({ name: projects.name }).from(projects).all();
@@ -15,6 +16,32 @@ export function listProjectSummaries(database: Database): ProjectSummary[] {
     .select({ id, name, bpm, barCount, notes, updatedAt })
     .from(projects)
     .orderBy(desc(updatedAt), desc(sql`rowid`))
+    .all();
+}
+
+/** Reads only the first tracks that have clips, so that the row count is bounded. */
+export function listThumbnailClips(database: Database, projectId: string): ThumbnailClip[] {
+  const trackClips = database
+    .select({ id: clips.id })
+    .from(clips)
+    .where(eq(clips.trackId, tracks.id));
+  const firstTracks = database
+    .select({ id: tracks.id, order: tracks.order, colorIndex: tracks.colorIndex })
+    .from(tracks)
+    .where(and(eq(tracks.projectId, projectId), exists(trackClips)))
+    .orderBy(tracks.order)
+    .limit(MAX_THUMBNAIL_ROW_COUNT)
+    .as('first_tracks');
+  return database
+    .select({
+      trackId: firstTracks.id,
+      colorIndex: firstTracks.colorIndex,
+      startBar: clips.startBar,
+      endBar: sql<number>`${clips.startBar} + ${clips.lengthBars}`,
+    })
+    .from(firstTracks)
+    .innerJoin(clips, eq(clips.trackId, firstTracks.id))
+    .orderBy(firstTracks.order, clips.startBar)
     .all();
 }
 

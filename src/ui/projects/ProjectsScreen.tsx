@@ -1,30 +1,44 @@
-import { useSyncExternalStore } from 'react';
-import { createProject } from '../../engine/projects/createProject';
-import { Button } from '../components/Button';
+import { useCallback, useState } from 'react';
+import type { ProjectSummary } from '../../domain/types';
 import { Screen } from '../components/Screen';
 import { useEngine } from '../hooks/useEngine';
-import { runAction } from '../messages/runAction';
-import { useRootNavigation } from '../navigation/routes';
+import { EmptyProjects } from './EmptyProjects';
+import { NewProjectBar } from './NewProjectBar';
+import { ProjectOverlay, type OverlayRequest } from './ProjectOverlay';
+import { SearchableProjects } from './SearchableProjects';
+import { useOpenEditor } from './useOpenEditor';
+import { useProjects } from './useProjects';
 
 export function ProjectsScreen() {
-  const engine = useEngine();
-  const navigation = useRootNavigation();
-  const projects = useSyncExternalStore(
-    engine.projectList.subscribe,
-    engine.projectList.getProjects,
+  const { haptics } = useEngine().services;
+  const projects = useProjects();
+  const { openProject, openNewProject } = useOpenEditor();
+  const [overlayRequest, setOverlayRequest] = useState<OverlayRequest | null>(null);
+
+  const showActions = useCallback(
+    (project: ProjectSummary) => {
+      haptics.playEffect('lift');
+      setOverlayRequest({ kind: 'actions', project });
+    },
+    [haptics],
   );
-  const openNewProject = () => navigation.navigate('Editor', { projectId: createProject(engine) });
+
   return (
-    <Screen title="Projects" hasBottomBar>
-      {projects.map(({ id, name }) => (
-        <Button
-          key={id}
-          variant="secondary"
-          label={name}
-          onPress={() => navigation.navigate('Editor', { projectId: id })}
-        />
-      ))}
-      <Button label="New project" onPress={() => runAction(openNewProject)} />
-    </Screen>
+    <>
+      <Screen title="Projects" hasBottomBar>
+        {projects.length === 0 ? (
+          <EmptyProjects />
+        ) : (
+          <SearchableProjects
+            projects={projects}
+            onOpen={openProject}
+            onShowActions={showActions}
+          />
+        )}
+      </Screen>
+      {/* Outside `Screen`, so that the keyboard covers it and leaves the space to the results. */}
+      <NewProjectBar onCreate={openNewProject} />
+      {overlayRequest && <ProjectOverlay request={overlayRequest} onChange={setOverlayRequest} />}
+    </>
   );
 }

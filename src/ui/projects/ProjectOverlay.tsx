@@ -1,0 +1,66 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ProjectSummary } from '../../domain/types';
+import { renameStoredProject } from '../../engine/projects/renameStoredProject';
+import { ActionSheet } from '../components/ActionSheet';
+import { TextInputDialog } from '../components/TextInputDialog';
+import type { ActionItem } from '../components/types';
+import { useEngine } from '../hooks/useEngine';
+import { DeleteProjectDialog } from './DeleteProjectDialog';
+import { DuplicateFlow } from './DuplicateFlow';
+
+export type OverlayRequest = {
+  kind: 'actions' | 'rename' | 'duplicate' | 'delete';
+  project: ProjectSummary;
+};
+
+interface ProjectOverlayProps {
+  request: OverlayRequest;
+  /** Receives the overlay that follows, or null. */
+  onChange: (request: OverlayRequest | null) => void;
+}
+
+/** The sheet, dialog or flow that is open over the project list. */
+export function ProjectOverlay({ request, onChange }: ProjectOverlayProps) {
+  const engine = useEngine();
+  const closeOverlay = () => onChange(null);
+
+  function listActions(project: ProjectSummary): ActionItem[] {
+    return [
+      { icon: Pencil, label: 'Rename', onPress: () => onChange({ kind: 'rename', project }) },
+      { icon: Copy, label: 'Duplicate', onPress: () => onChange({ kind: 'duplicate', project }) },
+      {
+        icon: Trash,
+        label: 'Delete',
+        isDestructive: true,
+        onPress: () => onChange({ kind: 'delete', project }),
+      },
+    ];
+  }
+
+  switch (request.kind) {
+    case 'actions':
+      return (
+        <ActionSheet
+          title={request.project.name}
+          items={listActions(request.project)}
+          onClose={closeOverlay}
+        />
+      );
+    case 'rename':
+      return (
+        <TextInputDialog
+          title="Rename project"
+          label="Name"
+          initialValue={request.project.name}
+          onSubmit={(name) => renameStoredProject(engine, request.project.id, name)}
+          onClose={closeOverlay}
+        />
+      );
+    case 'duplicate':
+      return <DuplicateFlow project={request.project} onClose={closeOverlay} />;
+    case 'delete':
+      return <DeleteProjectDialog project={request.project} onClose={closeOverlay} />;
+  }
+}
