@@ -1,11 +1,11 @@
 import { measureLatencyInSteps, type LatencyMeasurement } from '../../audio/measureLatency';
-import { createMetronome, listBeats, type Beat } from '../../audio/metronome';
+import { listBeats } from '../../audio/metronome';
 import { getLatencyRange } from '../../domain/latency';
 import { convertBarToFrame, convertMsToFrames } from '../../domain/timing';
 import type { OutputRoute } from '../../domain/types';
 import type { EngineContext } from '../context';
 import { createProgressReporter, runStepsWithProgress, type TaskControl } from '../longTask';
-import type { BlockSource } from '../playback/blockScheduler';
+import { createClickSource } from '../playback/clickSound';
 import { captureLoopback } from './captureLoopback';
 
 export const CALIBRATION_CLICK_COUNT = 8;
@@ -20,13 +20,13 @@ const LEAD_IN_MS = 300;
 /** The part of the progress that playing takes. The measurement takes the rest. */
 const PLAYBACK_PROGRESS = 0.9;
 
-function createClickSource(clicks: Beat[], sampleRate: number): BlockSource {
-  const metronome = createMetronome(sampleRate);
-  return async ({ startFrame, endFrame }) => {
-    const samples = new Float32Array(endFrame - startFrame);
-    metronome.addClicks(samples, startFrame, clicks, CLICK_VOLUME);
-    return samples;
-  };
+/** The number of clicks that have started when `measureRouteLatency` reports `progress`. */
+export function countPlayedClicks(progress: number): number {
+  const clickIntervalMs = 60_000 / CLICKS_PER_MINUTE;
+  const playbackDurationMs = LEAD_IN_MS + CALIBRATION_CLICK_COUNT * clickIntervalMs;
+  const elapsedMs = (progress / PLAYBACK_PROGRESS) * playbackDurationMs;
+  const clickCount = Math.floor((elapsedMs - LEAD_IN_MS) / clickIntervalMs) + 1;
+  return Math.min(clickCount, CALIBRATION_CLICK_COUNT);
 }
 
 /**
@@ -51,7 +51,7 @@ export async function measureRouteLatency(
     onProgress: (progress) => control.onProgress(start + progress * (end - start)),
   });
 
-  const source = createClickSource(listClicks(0), sampleRate);
+  const source = createClickSource(listClicks(0), sampleRate, CLICK_VOLUME);
   const { route, samples, signalStartFrame } = await captureLoopback(
     context,
     { source, sampleRate, frameCount: leadInFrameCount + barFrameCount },

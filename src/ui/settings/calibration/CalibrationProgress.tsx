@@ -1,0 +1,24 @@
+import Mic from 'lucide-react-native/icons/mic';
+import { countPlayedClicks } from '../../../engine/recording/calibration';
+import { Button } from '../../components/Button';
+import { StatusView } from '../../components/StatusView';
+import { ClickDots } from './ClickDots';
+
+interface CalibrationProgressProps {
+  progress: number;
+  onCancel: () => void;
+}
+
+export function CalibrationProgress({ progress, onCancel }: CalibrationProgressProps) {
+  return (
+    <StatusView
+      icon={Mic}
+      tone="accent"
+      title="Listening…"
+      message="Keep still and stay quiet until the last click."
+      actions={<Button variant="secondary" label="Cancel" onPress={onCancel} />}
+    >
+      <ClickDots filledCount={countPlayedClicks(progress)} color="accentText" verb="played" />
+    </StatusView>
+  );
+}
