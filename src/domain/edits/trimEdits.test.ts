@@ -89,7 +89,7 @@ describe('resizeClip', () => {
 describe('trimClip', () => {
   function applyTrim(trim: Partial<ClipTrim>, document = DOCUMENT) {
     const result = editDocument(document, (draft) =>
-      trimClip(draft, CLIP.id, { ...CLIP, ...trim }),
+      trimClip(draft, CLIP.id, { offsetFrames: CLIP.offsetFrames, ...trim }),
     );
     return result.clips[CLIP.id];
   }
@@ -104,6 +104,12 @@ describe('trimClip', () => {
     [3.25, 3],
   ])('sets lengthBars for an end at bar %d of the file to %i', (endBar, expectedLengthBars) => {
     expect(applyTrim({ endFrames: endBar * FRAMES_PER_BAR }).lengthBars).toBe(expectedLengthBars);
+  });
+
+  it('grows lengthBars when the end moves to an endFrames that lay beyond the bars', () => {
+    const document = buildDocument({ clips: [{ ...CLIP, lengthBars: 1 }] });
+
+    expect(applyTrim({ endFrames: CLIP.endFrames }, document).lengthBars).toBe(2);
   });
 
   it('limits lengthBars at the next clip', () => {

@@ -6,10 +6,14 @@ import { countBarsToCover } from '../timing';
 import type { BarRange, Clip, ProjectDocument } from '../types';
 import { growBarCount } from './projectEdits';
 
-export type ClipTrim = Pick<Clip, 'offsetFrames' | 'endFrames'>;
+export interface ClipTrim {
+  offsetFrames: number;
+  /** Absent while the end handle is untouched, which keeps `endFrames` and `lengthBars`. */
+  endFrames?: number;
+}
 
 /** The bars between the clip's neighbors on its track. */
-function getFreeRange(document: ProjectDocument, clip: Clip): BarRange {
+export function getFreeRange(document: ProjectDocument, clip: Clip): BarRange {
   const trackClips = listTrackClips(document, clip.trackId);
   const previousClip = trackClips.filter(({ startBar }) => startBar < clip.startBar).at(-1);
   const nextClip = trackClips.find(({ startBar }) => startBar > clip.startBar);
@@ -49,18 +53,18 @@ export function resizeClip(draft: ProjectDocument, clipId: string, range: BarRan
   growBarCount(draft, endBar);
 }
 
-/** A changed `endFrames` sets `lengthBars` to the audible length, limited by the next clip. */
+/** `trim.endFrames` sets `lengthBars` to the audible length, limited by the next clip. */
 export function trimClip(draft: ProjectDocument, clipId: string, trim: ClipTrim): void {
+  const clip = draft.clips[clipId];
   // A beat is rarely a whole number of frames, and a fractional frame has no byte offset.
   const offsetFrames = Math.round(trim.offsetFrames);
-  const endFrames = Math.round(trim.endFrames);
+  const endFrames = Math.round(trim.endFrames ?? clip.endFrames);
   if (endFrames <= offsetFrames) {
     throw new RangeError(
       `endFrames must exceed offsetFrames ${offsetFrames}, received ${endFrames}`,
     );
   }
-  const clip = draft.clips[clipId];
-  if (endFrames !== clip.endFrames) {
+  if (trim.endFrames !== undefined) {
     const audibleBarCount = countBarsToCover(endFrames - offsetFrames, draft.project);
     clip.lengthBars = Math.min(audibleBarCount, getFreeRange(draft, clip).endBar - clip.startBar);
     growBarCount(draft, getClipEndBar(clip));
