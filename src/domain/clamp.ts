@@ -1,3 +1,4 @@
 export function clampNumber(value: number, minimum: number, maximum: number): number {
+  'worklet';
   return Math.min(maximum, Math.max(minimum, value));
 }

@@ -34,6 +34,21 @@ it('publishes its key and its position in the file', async () => {
   expect([playingKey, frame / 48_000]).toEqual(['take', expect.closeTo(3.5, 1)]);
 });
 
+it('continues from the same position with a replaced source', async () => {
+  const { audition, services, playFileRange, advanceToSeconds, getFileSecondsAt } =
+    await openAuditionSession();
+  await playFileRange('take', 3, 4);
+  await advanceToSeconds(0.3);
+  const range = { startFrame: 0, endFrame: 8 * 48_000 };
+
+  audition.replaceSource(
+    createAudioFileSound(services.fileStore, buildAudioFile(), range, 0.5).source,
+  );
+  await advanceToSeconds(0.7);
+
+  expect(getFileSecondsAt(0.6)).toBe(3.6 * 0.5);
+});
+
 it('stops at the end of the range', async () => {
   const { audition, playFileRange, advanceToSeconds } = await openAuditionSession();
   await playFileRange('take', 3, 4);

@@ -26,6 +26,8 @@ export interface Audition {
   store: StoreApi<AuditionState>;
   /** Stops the transport, or the previous sound, first. */
   playSound(key: string, sound: AuditionSound): Promise<void>;
+  /** Crossfades to `source` at the same position. Does nothing while no sound plays. */
+  replaceSource(source: BlockSource): void;
   stopSound(): Promise<void>;
 }
 
@@ -38,6 +40,10 @@ export function createAudioFileSound(
 ): AuditionSound {
   const source = createSegmentSource(fileStore, [createSegment(audioFile, range, 0, gain)]);
   return { sampleRate: audioFile.sampleRate, source, range };
+}
+
+function sliceSource(source: BlockSource, range: FrameRange): BlockSource {
+  return offsetSource(truncateSource(source, range.endFrame), range.startFrame);
 }
 
 export function createAudition({ services, audioDevice, reportError }: EngineContext): Audition {
@@ -80,7 +86,7 @@ export function createAudition({ services, audioDevice, reportError }: EngineCon
       const scheduler = await startBlockScheduler(
         services.audioOutput,
         sampleRate,
-        offsetSource(truncateSource(source, range.endFrame), range.startFrame),
+        sliceSource(source, range),
         handleRenderError,
       );
       playback = { scheduler, range };
@@ -94,6 +100,8 @@ export function createAudition({ services, audioDevice, reportError }: EngineCon
   return {
     store,
     playSound: (key, sound) => audioDevice.runExclusive(() => startPlayback(key, sound)),
+    replaceSource: (source) =>
+      playback?.scheduler.replaceSource(sliceSource(source, playback.range)),
     stopSound: () => audioDevice.runExclusive(endPlayback),
   };
 }

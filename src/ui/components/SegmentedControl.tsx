@@ -66,7 +66,7 @@ export function SegmentedControl<Value>({
 const useStyles = createThemedStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
-    minWidth: 140,
+    minWidth: 120,
     paddingHorizontal: TRACK_PADDING,
     borderRadius: radii.control,
     backgroundColor: colors.background,

@@ -5,6 +5,8 @@ import { Text } from './Text';
 import { useBottomPadding } from './useBottomPadding';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
 
+export const SHEET_PADDING_X = 20;
+
 export interface SheetContentProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
@@ -65,10 +67,10 @@ export function SheetContent({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  body: { gap: 16, paddingHorizontal: 20, paddingTop: 4 },
+  body: { gap: 16, paddingHorizontal: SHEET_PADDING_X, paddingTop: 4 },
   header: { gap: 2 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   title: { flex: 1 },
   trailing: { maxWidth: '60%' },
-  footer: { gap: 10, paddingHorizontal: 20, paddingTop: 16 },
+  footer: { gap: 10, paddingHorizontal: SHEET_PADDING_X, paddingTop: 16 },
 });

@@ -1,4 +1,4 @@
-const BAR_SPACING = 3;
+export const BAR_SPACING = 3;
 export const WAVEFORM_BAR_WIDTH = 1.8;
 /** Some renderers omit the round caps of a zero-length line. */
 const MIN_BAR_LENGTH = 0.2;
