@@ -16,6 +16,14 @@ export type Failure =
   | { code: 'importUnreadable' }
   | { code: 'importTooLarge' }
   | { code: 'importTooLong' }
+  | { code: 'archiveTooLarge'; byteCount: number }
+  | { code: 'archiveUnsupported' }
+  | { code: 'backupUnrecognized' }
+  | { code: 'backupTruncated' }
+  | { code: 'backupVersionUnsupported' }
+  | { code: 'backupManifestInvalid' }
+  | { code: 'backupAudioInvalid'; projectName: string; audioFileName: string }
+  | { code: 'backupSaveFailed' }
   | { code: 'microphoneUnavailable' }
   | { code: 'audioInterrupted' }
   | { code: 'audioOutputUnavailable' };

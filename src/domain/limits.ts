@@ -10,6 +10,8 @@ export const MAX_GAIN = 1.5;
 /** Applies to a take and to an imported file. */
 export const MAX_AUDIO_SECONDS = 600;
 export const MAX_IMPORT_BYTES = 200_000_000;
+/** Keeps every offset in a ZIP within 32 bits, so that a reader needs no Zip64 support. */
+export const MAX_ARCHIVE_BYTES = 4_000_000_000;
 /** Recording needs this much free space. */
 export const MIN_FREE_BYTES = 50_000_000;
 /** A shorter take is discarded. */

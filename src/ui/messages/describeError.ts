@@ -1,5 +1,6 @@
 import { AppError, type Failure } from '../../domain/errors';
 import {
+  MAX_ARCHIVE_BYTES,
   MAX_AUDIO_SECONDS,
   MAX_BAR_COUNT,
   MAX_BPM,
@@ -51,6 +52,22 @@ function describeFailure(failure: Failure): string {
       return `This file is too large. Pick one of up to ${formatByteSize(MAX_IMPORT_BYTES)}.`;
     case 'importTooLong':
       return `This file is too long. Pick one of up to ${MAX_AUDIO_SECONDS / 60} minutes.`;
+    case 'archiveTooLarge':
+      return `The file would be ${formatByteSize(failure.byteCount)}, and the limit is ${formatByteSize(MAX_ARCHIVE_BYTES)}. Try again with less audio at a time.`;
+    case 'archiveUnsupported':
+      return 'This ZIP has a password or an unusual compression. Zip it again with the standard settings.';
+    case 'backupUnrecognized':
+      return "This file isn't an Audio Grid backup. Pick a ZIP that you saved with Back up.";
+    case 'backupTruncated':
+      return 'This file is incomplete. Copy or download it again.';
+    case 'backupVersionUnsupported':
+      return 'This backup is from a newer version of Audio Grid. Update the app to restore it.';
+    case 'backupManifestInvalid':
+      return "This backup's project data is damaged. Try another copy.";
+    case 'backupAudioInvalid':
+      return `“${failure.audioFileName}” in “${failure.projectName}” is missing or damaged in this backup. Try another copy.`;
+    case 'backupSaveFailed':
+      return "The backup couldn't be saved there. Check its free space or pick another place.";
     case 'microphoneUnavailable':
       return "The microphone isn't available. Another app or a call may be using it.";
     case 'audioInterrupted':

@@ -1,0 +1,38 @@
+import type { ExportResult } from '../../../engine/export/exportProject';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import type { ExportState } from './useExport';
+
+interface ExportActionsProps {
+  state: ExportState;
+  canExport: boolean;
+  onStart: () => void;
+  onRestart: (gain: number) => void;
+  onCancel: () => void;
+  onShare: (result: ExportResult) => void;
+}
+
+export function ExportActions({
+  state,
+  canExport,
+  onStart,
+  onRestart,
+  onCancel,
+  onShare,
+}: ExportActionsProps) {
+  switch (state.status) {
+    case 'idle':
+      return <Button label="Export and share" isDisabled={!canExport} onPress={onStart} />;
+    case 'rendering':
+      return <Button variant="secondary" label="Cancel" onPress={onCancel} />;
+    case 'clipped':
+      return (
+        <ButtonRow>
+          <Button variant="secondary" label="Share anyway" onPress={() => onShare(state.result)} />
+          <Button label="Lower the level" onPress={() => onRestart(state.loweredGain)} />
+        </ButtonRow>
+      );
+    case 'failed':
+      return <Button label="Retry" onPress={() => onRestart(state.gain)} />;
+  }
+}
