@@ -1,10 +1,15 @@
 import { useState } from 'react';
 import { openEditorSession } from '../../engine/editorSession';
 import { OverlayHost } from '../components/OverlayHost';
-import { Screen } from '../components/Screen';
 import { useEngine } from '../hooks/useEngine';
 import type { RootScreenProps } from '../navigation/routes';
+import { EditorLayout } from './EditorLayout';
+import { FreeTakeFlow } from './tempo/FreeTakeFlow';
+import { useEditToasts } from './toasts/useEditToasts';
+import { useStopToasts } from './toasts/useStopToasts';
+import { useTransportAnnouncements } from './transport/useTransportAnnouncements';
 import { EditorSessionProvider } from './useEditorSession';
+import { useStopOnLeave } from './useStopOnLeave';
 
 export function EditorScreen({ route }: RootScreenProps<'Editor'>) {
   const engine = useEngine();
@@ -12,9 +17,20 @@ export function EditorScreen({ route }: RootScreenProps<'Editor'>) {
 
   return (
     <EditorSessionProvider value={session}>
+      <SessionListeners />
       <OverlayHost>
-        <Screen hasBottomBar />
+        <EditorLayout />
+        {route.params.startsFreeTake && <FreeTakeFlow />}
       </OverlayHost>
     </EditorSessionProvider>
   );
+}
+
+/** A component of its own, so that the state which these hooks select does not render the layout. */
+function SessionListeners() {
+  useEditToasts();
+  useStopToasts();
+  useTransportAnnouncements();
+  useStopOnLeave();
+  return null;
 }

@@ -1,0 +1,90 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { IconButton } from '../components/IconButton';
+import { Text } from '../components/Text';
+import { TextInput } from '../components/TextInput';
+import { runAction } from '../messages/runAction';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { radii } from '../theme/metrics';
+import { useEditorSession, useEditorState } from './useEditorSession';
+import { useSaveOnLeave } from './useSaveOnLeave';
+
+const SAVE_DEBOUNCE_MS = 300;
+const SCREEN_HEIGHT_RATIO = 0.345;
+
+/** Not modal: the grid and the transport stay usable. The keyboard shrinks the grid first. */
+export function NotesPanel({ onClose }: { onClose: () => void }) {
+  const styles = useStyles();
+  const height = useSafeAreaFrame().height * SCREEN_HEIGHT_RATIO;
+  const { editor } = useEditorSession();
+  const savedText = useEditorState((state) => state.document.project.notes);
+  const [text, setText] = useState(savedText);
+
+  function saveText() {
+    if (text === savedText) return;
+    editor.applyEdit(({ project }) => {
+      project.notes = text;
+    });
+  }
+
+  /** A failed save throws, so the panel stays open with its text. */
+  function closePanel() {
+    saveText();
+    onClose();
+  }
+
+  useSaveOnLeave(saveText);
+  const handleDebounceTimeout = useEffectEvent(() => runAction(saveText));
+  useEffect(() => {
+    const timeoutId = setTimeout(() => handleDebounceTimeout(), SAVE_DEBOUNCE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [text]);
+
+  return (
+    <View style={[styles.panel, { height }]}>
+      <View style={styles.header}>
+        <Text role="heading" variant="sheetTitle">
+          Notes
+        </Text>
+        <IconButton
+          icon={ChevronDown}
+          label="Close notes"
+          color="textMuted"
+          onPress={() => runAction(closePanel)}
+        />
+      </View>
+      <TextInput
+        label="Notes"
+        placeholder="Lyrics, chords, anything to remember"
+        multiline
+        // Autocorrection would rewrite chord names.
+        autoCorrect={false}
+        value={text}
+        onChangeText={setText}
+        onBlur={() => runAction(saveText)}
+        style={styles.input}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: `0 -4px 16px ${colors.shadow}`,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: 10,
+    paddingLeft: 20,
+    paddingRight: 10,
+  },
+  input: { flex: 1, paddingHorizontal: 20, fontSize: 19, lineHeight: 29, textAlignVertical: 'top' },
+}));

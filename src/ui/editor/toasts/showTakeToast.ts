@@ -1,0 +1,55 @@
+import type { Placement } from '../../../domain/edits/placement';
+import type { Editor } from '../../../engine/editor/editor';
+import { isLatestPlacement } from '../../../engine/editor/isLatestPlacement';
+import { armNewLayer } from '../../../engine/editor/trackCommands';
+import type { TakeResult } from '../../../engine/recording/take';
+import { describeSavedTake } from '../../messages/describeEdit';
+import { joinSentences, TAKE_SAVE_FAILED_MESSAGE } from '../../messages/describeStop';
+import { runAction } from '../../messages/runAction';
+import { hideTaggedToast, showToast } from '../../toast/showToast';
+import { showEditToast } from '../showEditToast';
+import { showReplacementToast } from './showReplacementToast';
+
+const RETRY_TOAST_TAG = 'retryTake';
+
+function showSavedTakeToast(editor: Editor, placement: Placement, details: string[]): void {
+  const { document } = editor.store.getState();
+  const { clip, replacedClips } = placement;
+  const message = joinSentences([describeSavedTake(document, placement), ...details]);
+  // After an interruption, the user may not look at the screen for minutes.
+  const options = { message, isPersistent: details.length > 0 };
+  const isFreeTake = document.audioFiles[clip.audioFileId].recordedBpm === null;
+
+  if (isFreeTake) {
+    // The tempo sheet follows, and a persistent toast would cover its controls.
+    if (details.length > 0) showToast({ message });
+  } else if (replacedClips.length === 0) {
+    const actions = [{ label: 'New layer', onPress: () => armNewLayer(editor, clip) }];
+    showEditToast(editor, { ...options, actions, canUndo: false });
+  } else if (isLatestPlacement(editor, placement)) {
+    showReplacementToast(editor, placement, options);
+  } else {
+    // Another edit was made while the input was closing.
+    showToast(options);
+  }
+}
+
+/** `details` are sentences that follow the take's own. */
+export function showTakeToast(editor: Editor, result: TakeResult, details: string[] = []): void {
+  if (result.status === 'saved') showSavedTakeToast(editor, result.placement, details);
+  if (result.status !== 'saveFailed') return;
+
+  const retrySave = async () => showTakeToast(editor, await result.retrySave());
+  showToast({
+    message: TAKE_SAVE_FAILED_MESSAGE,
+    actions: [{ label: 'Retry', onPress: () => runAction(retrySave) }],
+    isError: true,
+    isPersistent: true,
+    tag: RETRY_TOAST_TAG,
+  });
+}
+
+/** Retry must not write through a closed editor. The next launch recovers the take instead. */
+export function hideRetryToast(): void {
+  hideTaggedToast(RETRY_TOAST_TAG);
+}

@@ -1,0 +1,57 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import FileMusic from 'lucide-react-native/icons/file-music';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Share from 'lucide-react-native/icons/share';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState } from 'react';
+import { Menu } from '../../components/Menu';
+import { runAction } from '../../messages/runAction';
+import { ExportSheet } from '../export/ExportSheet';
+import { ImportFlow } from '../import/ImportFlow';
+import { ProjectSettingsSheet } from '../projectSettings/ProjectSettingsSheet';
+import { hideEditToast } from '../showEditToast';
+import { TakesSheet } from '../takes/TakesSheet';
+import { useEditorSession, useEditorState } from '../useEditorSession';
+
+type OverlayName = 'export' | 'import' | 'takes' | 'settings';
+
+export function MoreMenu({ onOpenNotes }: { onOpenNotes: () => void }) {
+  const { transport } = useEditorSession();
+  const isTakeActive = useEditorState((state) => state.isTakeActive);
+  const [overlayName, setOverlayName] = useState<OverlayName | null>(null);
+  const closeOverlay = () => setOverlayName(null);
+
+  function openOverlay(name: OverlayName) {
+    // These two lead to a system screen, which has no Stop. The other overlays' edits are heard.
+    if (name === 'export' || name === 'import') runAction(transport.stopTransport);
+    hideEditToast();
+    setOverlayName(name);
+  }
+
+  function getOverlayItemProps(name: OverlayName) {
+    return { onPress: () => openOverlay(name), isDisabled: isTakeActive };
+  }
+
+  return (
+    <>
+      <Menu
+        label="More"
+        items={[
+          { icon: Share, label: 'Export', ...getOverlayItemProps('export') },
+          { icon: FileMusic, label: 'Import clip', ...getOverlayItemProps('import') },
+          { icon: AudioLines, label: 'Takes', ...getOverlayItemProps('takes') },
+          { icon: NotebookPen, label: 'Notes', onPress: onOpenNotes },
+          {
+            icon: SlidersHorizontal,
+            label: 'Project settings',
+            ...getOverlayItemProps('settings'),
+          },
+        ]}
+      />
+      {overlayName === 'export' && <ExportSheet onClose={closeOverlay} />}
+      {overlayName === 'import' && <ImportFlow onClose={closeOverlay} />}
+      {overlayName === 'takes' && <TakesSheet onClose={closeOverlay} />}
+      {overlayName === 'settings' && <ProjectSettingsSheet onClose={closeOverlay} />}
+    </>
+  );
+}

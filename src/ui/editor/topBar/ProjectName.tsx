@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { renameProject } from '../../../domain/edits/projectEdits';
+import { Text } from '../../components/Text';
+import { TextInputDialog } from '../../components/TextInputDialog';
+import { Touchable } from '../../components/Touchable';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { hideEditToast } from '../showEditToast';
+import { useEditorSession, useEditorState } from '../useEditorSession';
+
+export function ProjectName() {
+  const { editor } = useEditorSession();
+  const name = useEditorState((state) => state.document.project.name);
+  const isTakeActive = useEditorState((state) => state.isTakeActive);
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  function startRenaming() {
+    hideEditToast();
+    setIsRenaming(true);
+  }
+
+  return (
+    <>
+      <Touchable
+        accessibilityHint="Renames the project"
+        isDisabled={isTakeActive}
+        isDimmedWhenDisabled={false}
+        onPress={startRenaming}
+        style={styles.touchArea}
+      >
+        <Text variant="button" numberOfLines={1}>
+          {name}
+        </Text>
+      </Touchable>
+      {isRenaming && (
+        <TextInputDialog
+          title="Rename project"
+          label="Name"
+          initialValue={name}
+          onSubmit={(text) => editor.applyEdit((draft) => renameProject(draft, text))}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchArea: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});

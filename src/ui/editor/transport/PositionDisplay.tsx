@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { getPlayheadPosition } from '../../../domain/playheadPosition';
+import { Text } from '../../components/Text';
+import { formatClockTime } from '../../format/formatClockTime';
+import { useEditorState, useTransportState } from '../useEditorSession';
+
+/** Renders once per beat or second. */
+export function PositionDisplay() {
+  const project = useEditorState((state) => state.document.project);
+  const isTakeActive = useEditorState((state) => state.isTakeActive);
+  const { barNumber, beatNumber, wholeSeconds } = useTransportState(
+    useShallow((state) => getPlayheadPosition(state.playheadBar, project)),
+  );
+  const time = formatClockTime(wholeSeconds);
+
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={`Position: bar ${barNumber}, beat ${beatNumber}, ${time}`}
+      style={styles.display}
+    >
+      <Text
+        variant="headline"
+        color={isTakeActive ? 'record' : 'text'}
+        isTabular
+        allowFontScaling={false}
+      >
+        {`${barNumber}.${beatNumber}`}
+      </Text>
+      <Text variant="caption" color="textMuted" isTabular>
+        {time}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ display: { alignItems: 'flex-end', paddingRight: 4 } });
