@@ -3,7 +3,7 @@ import type { PcmFormat } from './wav';
 export const FULL_SCALE_16_BIT = 0x8000;
 const FULL_SCALE_24_BIT = 0x800000;
 
-export interface EncodedPcm {
+interface EncodedPcm {
   bytes: Uint8Array;
   /** The largest magnitude among the samples beyond ±1, or 0 when none was clipped. */
   clippedPeak: number;

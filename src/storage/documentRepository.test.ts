@@ -1,11 +1,5 @@
 import fc from 'fast-check';
-import {
-  buildAudioFile,
-  buildClip,
-  buildDocument,
-  buildTrack,
-  buildTracks,
-} from '../../test/builders';
+import { buildClip, buildDocument, buildTrack, buildTracks } from '../../test/builders';
 import { editDocument } from '../../test/editDocument';
 import { createFakeDatabaseService } from '../../test/fakes/fakeDatabase';
 import { matchFailure } from '../../test/matchFailure';
