@@ -16,3 +16,10 @@ export function parseWav(fileBytes: Uint8Array) {
   const durationSeconds = channels[0].length / sampleRate;
   return { sampleRate, bitDepth: bitsPerSample, channels, durationSeconds };
 }
+
+/** Writes a 16-bit WAV file from one array per channel. */
+export function encodeWav(channels: Int16Array[], sampleRate: number): Uint8Array {
+  const waveFile = new WaveFile();
+  waveFile.fromScratch(channels.length, sampleRate, '16', channels);
+  return waveFile.toBuffer();
+}

@@ -9,7 +9,7 @@ import { MIN_TOUCH_SIZE, radii } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { hideToast, type ToastOptions } from './showToast';
 
-export function ToastCard({ message, actions = [], isPersistent, isError }: ToastOptions) {
+export function ToastCard({ message, advice, actions = [], isPersistent, isError }: ToastOptions) {
   const { colors } = useTheme();
   const styles = useStyles();
 
@@ -18,7 +18,14 @@ export function ToastCard({ message, actions = [], isPersistent, isError }: Toas
       <View style={styles.content}>
         <View accessible role="alert" style={styles.message}>
           {isError && <CircleAlert size={20} color={colors.record} style={styles.icon} />}
-          <Text style={styles.messageText}>{message}</Text>
+          <View style={styles.messageText}>
+            <Text>{message}</Text>
+            {advice !== undefined && (
+              <Text variant="caption" color="textMuted">
+                {advice}
+              </Text>
+            )}
+          </View>
         </View>
         <View style={styles.actions}>
           {actions.map(({ label, onPress }) => (

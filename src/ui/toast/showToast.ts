@@ -6,6 +6,8 @@ const LONG_DURATION_MS = 6000;
 
 export interface ToastOptions {
   message: string;
+  /** A second line that says what to do next. */
+  advice?: string;
   /** Pressing an action also hides the toast. */
   actions?: { label: string; onPress: () => void }[];
   /** Stays until it is dismissed, replaced or hidden by `hideToast`. */

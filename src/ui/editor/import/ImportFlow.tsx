@@ -1,13 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { MAX_BAR_COUNT } from '../../../domain/limits';
 import { importAudio } from '../../../engine/import/importAudio';
 import { useOverlay } from '../../components/useOverlay';
 import { useEngine } from '../../hooks/useEngine';
 import { useTask } from '../../hooks/useTask';
-import { showErrorToast } from '../../messages/runAction';
-import { showToast } from '../../toast/showToast';
+import { hideToast } from '../../toast/showToast';
 import { useEditorSession } from '../useEditorSession';
 import { ImportProgressDialog } from './ImportProgressDialog';
+import { showBarLimitToast, showImportErrorToast } from './importToasts';
 
 /** Opens the file picker when it mounts, and imports the picked file at the selected cell. */
 export function ImportFlow({ onClose }: { onClose: () => void }) {
@@ -22,12 +21,13 @@ export function ImportFlow({ onClose }: { onClose: () => void }) {
       await transport.stopTransport();
       const file = await engine.services.filePicker.pickFile('audio');
       if (!file) return onClose();
+      // The error of an earlier import would appear to be about this file.
+      hideToast();
       setFileName(file.name);
       const result = await runTask((control) => importAudio(engine, editor, file, control));
-      if (result.isCutAtBarLimit)
-        showToast({ message: `The clip was cut at bar ${MAX_BAR_COUNT}` });
+      if (result.isCutAtBarLimit) showBarLimitToast(editor, result);
     } catch (error) {
-      showErrorToast(error);
+      showImportErrorToast(error);
     }
     overlay.close();
   });
@@ -40,5 +40,5 @@ export function ImportFlow({ onClose }: { onClose: () => void }) {
   }, [overlay.isClosing, cancelTask]);
 
   if (fileName === null) return null;
-  return <ImportProgressDialog overlay={overlay} fileName={fileName} progress={progress ?? 0} />;
+  return <ImportProgressDialog overlay={overlay} fileName={fileName} progress={progress} />;
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -9,13 +10,16 @@ import { useTheme } from '../../theme/useTheme';
 interface ImportProgressDialogProps {
   overlay: OverlayController;
   fileName: string;
-  /** Stays at 0 until the file is decoded, because the decoder reports no progress. */
-  progress: number;
+  /** 0 until the file is decoded, because the decoder reports none. Null once the import ends. */
+  progress: number | null;
 }
 
 export function ImportProgressDialog({ overlay, fileName, progress }: ImportProgressDialogProps) {
   const { colors } = useTheme();
-  const isDecoding = progress === 0;
+  // The last value stays on screen while the dialog fades out.
+  const [shownProgress, setShownProgress] = useState(0);
+  if (progress !== null && progress !== shownProgress) setShownProgress(progress);
+  const isDecoding = shownProgress === 0;
 
   return (
     <Dialog
@@ -32,11 +36,11 @@ export function ImportProgressDialog({ overlay, fileName, progress }: ImportProg
           <ActivityIndicator aria-hidden color={colors.textMuted} />
         ) : (
           <Text weight="semibold" isTabular>
-            {Math.round(progress * 100)}%
+            {Math.round(shownProgress * 100)}%
           </Text>
         )}
       </View>
-      <ProgressBar label="Import progress" progress={progress} />
+      <ProgressBar label="Import progress" progress={shownProgress} />
     </Dialog>
   );
 }
