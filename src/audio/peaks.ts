@@ -7,7 +7,7 @@ const PEAK_RESOLUTION = 1000;
 export interface PeakAccumulator {
   /** Grows in place. The last value covers the samples received so far for its interval. */
   peaks: Peaks;
-  addSamples(samples: Float32Array): void;
+  addSamples(samples: Float32Array | Int16Array): void;
 }
 
 /** Returns a fractional index. */
@@ -15,7 +15,11 @@ export function convertFrameToPeakIndex(frame: number, sampleRate: number): numb
   return (frame * PEAKS_PER_SECOND) / sampleRate;
 }
 
-function findPeak(samples: Float32Array, startIndex: number, endIndex: number): number {
+function findPeak(
+  samples: Float32Array | Int16Array,
+  startIndex: number,
+  endIndex: number,
+): number {
   let minimum = 0;
   let maximum = 0;
   for (let index = startIndex; index < endIndex; index++) {
@@ -23,21 +27,22 @@ function findPeak(samples: Float32Array, startIndex: number, endIndex: number): 
     if (sample > maximum) maximum = sample;
     else if (sample < minimum) minimum = sample;
   }
-  return Math.min(1, Math.max(maximum, -minimum));
+  return Math.max(maximum, -minimum);
 }
 
-export function createPeakAccumulator(sampleRate: number): PeakAccumulator {
+/** `fullScale` is the sample value whose peak is 1. */
+export function createPeakAccumulator(sampleRate: number, fullScale = 1): PeakAccumulator {
   const framesPerPeak = Math.round(sampleRate / PEAKS_PER_SECOND);
   const peaks: number[] = [];
   let frameCount = 0;
 
-  function addSamples(samples: Float32Array) {
+  function addSamples(samples: Float32Array | Int16Array) {
     let startIndex = 0;
     while (startIndex < samples.length) {
       const peakIndex = Math.floor(frameCount / framesPerPeak);
       const remainingFrameCount = (peakIndex + 1) * framesPerPeak - frameCount;
       const endIndex = Math.min(samples.length, startIndex + remainingFrameCount);
-      const peak = findPeak(samples, startIndex, endIndex);
+      const peak = Math.min(1, findPeak(samples, startIndex, endIndex) / fullScale);
       const roundedPeak = Math.round(peak * PEAK_RESOLUTION) / PEAK_RESOLUTION;
       peaks[peakIndex] = Math.max(peaks[peakIndex] ?? 0, roundedPeak);
       frameCount += endIndex - startIndex;

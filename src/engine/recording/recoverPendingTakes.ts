@@ -1,5 +1,3 @@
-import { listBlocks } from '../../audio/blocks';
-import { createPeakAccumulator } from '../../audio/peaks';
 import { getClipRange } from '../../domain/clip';
 import { listOverlappingClips } from '../../domain/document';
 import { placeClip } from '../../domain/edits/placement';
@@ -8,16 +6,15 @@ import { convertBarToFrame, convertFrameToBar, convertMsToFrames } from '../../d
 import type {
   AudioFile,
   Clip,
-  Peaks,
   PendingTake,
   ProjectDocument,
   ProjectTiming,
 } from '../../domain/types';
 import { countStoredFrames } from '../../storage/audioFileFormat';
 import { resolveAudioFilePath } from '../../storage/audioFilePaths';
-import { readAudioSamples } from '../../storage/audioFileReader';
 import { writeAudioFileHeader } from '../../storage/audioFileWriter';
 import { listPendingTakes } from '../../storage/pendingTakeRepository';
+import { computePeaks } from '../computePeaks';
 import type { EngineContext } from '../context';
 import { openEditor } from '../editor/editor';
 import { createProgressReporter } from '../longTask';
@@ -36,17 +33,6 @@ export type TakeRecovery =
   | { status: 'recovered'; projectName: string; audioFile: AudioFile; isPlaced: boolean }
   /** Nothing was deleted, and the next launch tries again. */
   | { status: 'failed' };
-
-async function computePeaks({ services }: EngineContext, audioFile: AudioFile): Promise<Peaks> {
-  const reportProgress = createProgressReporter(services.clock);
-  const accumulator = createPeakAccumulator(audioFile.sampleRate);
-  const fileRange = { startFrame: 0, endFrame: audioFile.frames };
-  for (const block of listBlocks(fileRange, audioFile.sampleRate)) {
-    accumulator.addSamples(await readAudioSamples(services.fileStore, audioFile, block));
-    await reportProgress(block.endFrame / audioFile.frames);
-  }
-  return accumulator.peaks;
-}
 
 /** The time of Stop is not stored, so a file that ends just after a bar line is taken to end at it. */
 function estimateContentEndFrame(pendingTake: PendingTake, frames: number, timing: ProjectTiming) {
@@ -85,7 +71,8 @@ async function recoverTake(
   const contentEndFrame = estimateContentEndFrame(pendingTake, frames, document.project);
   const audioFile = createTakeAudioFile(document, pendingTake, { frames, contentEndFrame });
   await writeAudioFileHeader(fileStore, audioFile, frames);
-  const peaks = await computePeaks(context, audioFile);
+  const reportProgress = createProgressReporter(context.services.clock);
+  const peaks = await computePeaks(fileStore, audioFile, reportProgress);
   const isPlaced = editor.applyEdit(
     (draft) => placeClipIfFree(draft, createTakeClip(draft, pendingTake, editor.createId)),
     { newAudio: { audioFile, peaks } },
