@@ -26,6 +26,8 @@ export function getNextNumberedName(prefix: 'Idea' | 'Track', existingNames: str
 }
 
 /** A clip carries the name of its file. */
-export function getAudioFileName(audioFile: AudioFile): string {
+export function getAudioFileName(
+  audioFile: Pick<AudioFile, 'originalName' | 'takeNumber'>,
+): string {
   return audioFile.originalName ?? `Take ${audioFile.takeNumber}`;
 }

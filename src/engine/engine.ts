@@ -1,5 +1,6 @@
 import type { Services } from '../services/services';
 import { openDatabase } from '../storage/database';
+import { rollBackRestore } from './backup/restoreJournal';
 import type { EngineContext } from './context';
 import { createAudioDevice } from './playback/audioDevice';
 import { createAudition, type Audition } from './playback/audition';
@@ -27,6 +28,7 @@ export async function startEngine(
     audioDevice: createAudioDevice(services, reportError),
     reportError,
   };
+  await rollBackRestore(context).catch(reportError);
   const takeRecoveries = await recoverPendingTakes(context);
   return { ...context, audition: createAudition(context), takeRecoveries };
 }

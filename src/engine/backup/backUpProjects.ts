@@ -1,0 +1,82 @@
+import { format } from 'date-fns/format';
+import { AppError } from '../../domain/errors';
+import type { FilePath } from '../../services/fileStore';
+import { getProjectDirectoryPath, resolveAudioFilePath } from '../../storage/audioFilePaths';
+import { loadDocument } from '../../storage/documentRepository';
+import type { EngineContext } from '../context';
+import { createRangedSource, createTextSource } from '../export/byteSource';
+import { writeExportFile } from '../export/exportFile';
+import { createFileName } from '../export/fileName';
+import { createZipSource, ZIP_MIME_TYPE, type ZipEntrySource } from '../export/zipSource';
+import { createProgressReporter, type ReportProgress, type TaskControl } from '../longTask';
+import { getAudioEntryName, MANIFEST_ENTRY_NAME } from './entryNames';
+import { convertToManifestProject } from './manifestProject';
+import { MANIFEST_FORMAT, MANIFEST_VERSION, type ManifestProject } from './manifestSchema';
+
+const BACKUP_DIRECTORY_PATH = 'cache/backups';
+
+async function readProject(
+  { database, services: { fileStore } }: EngineContext,
+  projectId: string,
+  projectIndex: number,
+): Promise<{ project: ManifestProject; entries: ZipEntrySource[] }> {
+  const document = loadDocument(database, projectId);
+  const storedFiles = await fileStore.listFiles(getProjectDirectoryPath(projectId));
+  const project = convertToManifestProject(document, storedFiles);
+  const entries = Object.values(document.audioFiles).flatMap(({ path }, audioFileIndex) => {
+    const { byteCount } = project.audioFiles[audioFileIndex];
+    if (byteCount === null) return [];
+    const source = createRangedSource(byteCount, (byteOffset, blockByteCount) =>
+      fileStore.readRange(resolveAudioFilePath(path), byteOffset, blockByteCount),
+    );
+    return [{ name: getAudioEntryName(projectIndex, audioFileIndex), source }];
+  });
+  return { project, entries };
+}
+
+function createBackupFileName(projects: ManifestProject[], date: Date): string {
+  const subject = projects.length === 1 ? projects[0].name : 'Audio Grid';
+  return createFileName(`${subject} backup`, ` ${format(date, 'yyyy-MM-dd')}.zip`);
+}
+
+async function writeBackupFile(
+  context: EngineContext,
+  projectIds: string[],
+  reportProgress: ReportProgress,
+): Promise<FilePath> {
+  const projects: ManifestProject[] = [];
+  const audioEntries: ZipEntrySource[] = [];
+  for (const [projectIndex, projectId] of projectIds.entries()) {
+    const { project, entries } = await readProject(context, projectId, projectIndex);
+    projects.push(project);
+    audioEntries.push(...entries);
+    await reportProgress(0);
+  }
+
+  const manifest = { format: MANIFEST_FORMAT, version: MANIFEST_VERSION, projects };
+  const source = createZipSource([
+    { name: MANIFEST_ENTRY_NAME, source: createTextSource(JSON.stringify(manifest)) },
+    ...audioEntries,
+  ]);
+  const fileName = createBackupFileName(projects, context.services.clock.getCurrentDate());
+  const request = { directoryPath: BACKUP_DIRECTORY_PATH, fileName, source } as const;
+  return writeExportFile(context.services, request, reportProgress);
+}
+
+/** Writes the projects to one ZIP and asks where to save it. No copy stays in the cache. */
+export async function backUpProjects(
+  context: EngineContext,
+  projectIds: string[],
+  control?: TaskControl,
+): Promise<'saved' | 'cancelled'> {
+  const { clock, filePicker, fileStore } = context.services;
+  const path = await writeBackupFile(context, projectIds, createProgressReporter(clock, control));
+  control?.onProgress(1);
+  try {
+    return await filePicker.saveFile(path, ZIP_MIME_TYPE);
+  } catch (cause) {
+    throw new AppError({ code: 'backupSaveFailed' }, `failed to save path ${path}`, { cause });
+  } finally {
+    await fileStore.deleteDirectory(BACKUP_DIRECTORY_PATH);
+  }
+}
