@@ -2,11 +2,10 @@ import { listPlaybackSegments } from '../../audio/segments';
 import type { Steps } from '../../audio/steps';
 import type { ProjectDocument } from '../../domain/types';
 import type { FilePath } from '../../services/fileStore';
-import type { Services } from '../../services/services';
 import { createProgressReporter, runStepsWithProgress, type TaskControl } from '../longTask';
 import type { ByteSource } from './byteSource';
 import { listDawProjectEntries } from './dawProject';
-import { writeExportFile } from './exportFile';
+import { writeExportFile, type ExportServices } from './exportFile';
 import {
   FILE_TYPE_BY_FORMAT,
   getExportPcmFormat,
@@ -52,7 +51,7 @@ function* createExportSource(request: ExportRequest, renderer: WavRenderer): Ste
 }
 
 export async function exportProject(
-  services: Pick<Services, 'clock' | 'createId' | 'fileStore'>,
+  services: ExportServices,
   request: ExportRequest,
   control?: TaskControl,
 ): Promise<ExportResult> {

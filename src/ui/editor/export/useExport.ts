@@ -18,17 +18,14 @@ const IDLE_STATE: ExportState = { status: 'idle' };
 /** `onExported` receives a result that did not clip. */
 export function useExport(onExported: (result: ExportResult) => void) {
   const { services } = useEngine();
-  const { editor, transport } = useEditorSession();
+  const { editor } = useEditorSession();
   const { progress, runTask, cancelTask } = useTask();
   const [settledState, setSettledState] = useState<ExportState>(IDLE_STATE);
 
   async function startExport(options: ExportOptions, gain = 1) {
+    const request = { ...options, document: editor.store.getState().document, gain, trackColors };
     try {
-      const result = await runTask(async (control) => {
-        await transport.stopTransport();
-        const { document } = editor.store.getState();
-        return exportProject(services, { ...options, document, gain, trackColors }, control);
-      });
+      const result = await runTask((control) => exportProject(services, request, control));
       const { loweredGain } = result;
       if (loweredGain !== null) return setSettledState({ status: 'clipped', result, loweredGain });
       // The full progress bar stays while the sheet closes.
