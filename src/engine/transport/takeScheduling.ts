@@ -1,10 +1,12 @@
-import { convertMsToFrames } from '../../domain/timing';
+import { convertMsToFrames, countFramesInBars } from '../../domain/timing';
 import type { Take, TakeSchedule } from '../recording/take';
 import { findNextTakeStartBar, planTake } from '../recording/takePlan';
 import type { SongPlayback } from './songPlayback';
 
 /** From this long before its end, a looped take is mixed into the next pass as it is written. */
 const LOOPED_TAKE_LEAD_MS = 250;
+/** Exceeds the lookahead plus any latency, so a longer loop reads only frames that are written. */
+const MAX_SHORT_LOOP_MS = 3500;
 
 export function scheduleTakeAtBar(playback: SongPlayback, timelineBar: number): TakeSchedule {
   const plan = planTake(playback.getTimeline(), timelineBar);
@@ -19,8 +21,10 @@ export function scheduleNextTake(playback: SongPlayback): TakeSchedule {
 
 /** Call on every tick. The lookahead may hold a part of the take that was not yet written. */
 export function refreshLoopedTake(playback: SongPlayback, take: Take): void {
-  if (take.plan.limit !== 'loopEnd') return;
-  const { sampleRate } = playback.getTimeline().timing;
+  const { loop, timing } = playback.getTimeline();
+  if (!loop || take.plan.limit !== 'loopEnd') return;
+  const { sampleRate } = timing;
+  if (countFramesInBars(loop, timing) > convertMsToFrames(MAX_SHORT_LOOP_MS, sampleRate)) return;
   const remainingFrameCount = take.plan.endFrame - playback.getTimelineFrame();
   if (remainingFrameCount < convertMsToFrames(LOOPED_TAKE_LEAD_MS, sampleRate)) {
     playback.setLoopedTake(take);
