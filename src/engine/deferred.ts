@@ -1,4 +1,4 @@
-export interface Deferred<Value> {
+interface Deferred<Value> {
   promise: Promise<Value>;
   /** Only the first call has an effect. */
   resolve(value: Value): void;

@@ -12,7 +12,7 @@ interface InputStream {
   isDelivering: boolean;
 }
 
-export interface FakeAudioInput extends AudioInput {
+interface FakeAudioInput extends AudioInput {
   isOpen(): boolean;
   /** Reports a failure of the open microphone, and delivers no further block. */
   emitError(): void;

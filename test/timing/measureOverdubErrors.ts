@@ -9,7 +9,7 @@ import { simulateDeviceTiming, type DeviceTiming } from '../fakes/deviceTiming';
 export const TAKE_KINDS = ['countIn', 'noCountIn', 'duringPlayback', 'negativeOffset'] as const;
 type TakeKind = (typeof TAKE_KINDS)[number];
 
-export interface SimulatedPhone extends DeviceTiming {
+interface SimulatedPhone extends DeviceTiming {
   sampleRate: number;
 }
 

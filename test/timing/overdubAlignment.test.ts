@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { measureOverdubErrors, TAKE_KINDS } from './measureOverdubErrors';
 
 /** docs/timing.md takes its figures from a larger sample, which also prints them. */
-const { TIMING_PHONE_COUNT } = process.env;
+const TIMING_PHONE_COUNT = process.env.TIMING_PHONE_COUNT;
 const PHONE_COUNT = Number(TIMING_PHONE_COUNT ?? 15);
 const TIMEOUT_MS = PHONE_COUNT * 10_000;
 
