@@ -14,7 +14,8 @@ import {
 /** Commands run one at a time, in the order of their calls. */
 export interface Transport {
   store: StoreApi<TransportState>;
-  events: Emitter<{ stop: StopEvent }>;
+  /** `seek` carries the bar index. */
+  events: Emitter<{ stop: StopEvent; seek: number }>;
   startPlayback(): Promise<void>;
   /**
    * Needs the microphone permission. A free take has no count-in and no recorded tempo. When it
@@ -30,7 +31,7 @@ export interface Transport {
 export function createTransport(context: EngineContext, editor: Editor): Transport {
   const { runExclusive } = context.audioDevice;
   const store = createStore(() => createStoppedState(editor.store.getState().selectedBar));
-  const events = mitt<{ stop: StopEvent }>();
+  const events: Transport['events'] = mitt();
   /** Null while stopped. Changes only inside `runExclusive`. */
   let currentRun: TransportRun | null = null;
 
@@ -124,6 +125,7 @@ export function createTransport(context: EngineContext, editor: Editor): Transpo
     async seekToBar(barIndex) {
       if (isTakeActive()) return;
       selectBar(editor, barIndex);
+      events.emit('seek', barIndex);
       await runExclusive(async () => {
         if (currentRun && !isTakeActive()) await startTransport((run) => run.playFromSelectedBar());
       });
