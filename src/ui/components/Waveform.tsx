@@ -2,16 +2,26 @@ import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { buildWaveformPath, WAVEFORM_BAR_WIDTH, type WaveformGeometry } from './buildWaveformPath';
 
+interface WaveformProps extends WaveformGeometry {
+  color: string;
+  /** Stretches the drawing from `width` to the width of its parent. */
+  isStretched?: boolean;
+}
+
 /**
  * Android draws an SVG into a bitmap of its full size, so `width` must not exceed the screen's.
  * Adjacent tiles join without a seam when their widths are multiples of 3.
  */
-export const Waveform = memo(function Waveform({
-  color,
-  ...geometry
-}: WaveformGeometry & { color: string }) {
+export const Waveform = memo(function Waveform({ color, isStretched, ...geometry }: WaveformProps) {
+  const { width, height } = geometry;
   return (
-    <Svg aria-hidden width={geometry.width} height={geometry.height}>
+    <Svg
+      aria-hidden
+      width={isStretched ? '100%' : width}
+      height={height}
+      viewBox={`0 0 ${width} ${height}`}
+      preserveAspectRatio="none"
+    >
       <Path
         d={buildWaveformPath(geometry)}
         fill="none"
