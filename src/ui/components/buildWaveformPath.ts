@@ -1,4 +1,4 @@
-export const BAR_SPACING = 3;
+export const WAVEFORM_BAR_SPACING = 3;
 export const WAVEFORM_BAR_WIDTH = 1.8;
 /** Some renderers omit the round caps of a zero-length line. */
 const MIN_BAR_LENGTH = 0.2;
@@ -24,8 +24,8 @@ export function buildWaveformPath({
   width,
   height,
 }: WaveformGeometry): string {
-  const barCount = Math.floor(width / BAR_SPACING);
-  const peaksPerBar = ((endPeakIndex - startPeakIndex) * BAR_SPACING) / width;
+  const barCount = Math.floor(width / WAVEFORM_BAR_SPACING);
+  const peaksPerBar = ((endPeakIndex - startPeakIndex) * WAVEFORM_BAR_SPACING) / width;
   const maxBarLength = height - WAVEFORM_BAR_WIDTH;
 
   let path = '';
@@ -38,7 +38,7 @@ export function buildWaveformPath({
 
     const amplitude = Math.min(findMaxPeak(peaks, startIndex, endIndex) * gain, 1);
     const length = Math.max(Math.sqrt(amplitude) * maxBarLength, MIN_BAR_LENGTH);
-    const x = (barIndex + 0.5) * BAR_SPACING;
+    const x = (barIndex + 0.5) * WAVEFORM_BAR_SPACING;
     path += `M${x} ${roundToTenth((height - length) / 2)}v${roundToTenth(length)}`;
   }
   return path;

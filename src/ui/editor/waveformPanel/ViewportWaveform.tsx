@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import type { AudioFile } from '../../../domain/types';
+import { WAVEFORM_BAR_SPACING } from '../../components/buildWaveformPath';
+import { Waveform } from '../../components/Waveform';
+import { useDetailPeaks } from './useDetailPeaks';
+import { convertFrameToX, type Viewport } from './viewport';
+
+interface ViewportWaveformProps {
+  audioFile: AudioFile;
+  viewport: Viewport;
+  color: string;
+  gain?: number;
+  height: number;
+}
+
+/** Draws only the visible part of the file, centered vertically in its parent. */
+export function ViewportWaveform({ audioFile, viewport, ...waveformProps }: ViewportWaveformProps) {
+  const detail = useDetailPeaks(audioFile, viewport);
+  // Starting on a multiple of the bar spacing keeps each bar's height while the view scrolls.
+  const spacingFrames = WAVEFORM_BAR_SPACING * viewport.framesPerPoint;
+  const startFrame = Math.floor(viewport.startFrame / spacingFrames) * spacingFrames;
+  const width = viewport.width + 2 * WAVEFORM_BAR_SPACING;
+  const endFrame = startFrame + width * viewport.framesPerPoint;
+
+  return (
+    <View style={[styles.layer, { left: convertFrameToX(startFrame, viewport) }]}>
+      <Waveform
+        {...waveformProps}
+        peaks={detail.peaks}
+        startPeakIndex={(startFrame - detail.startFrame) / detail.framesPerPeak}
+        endPeakIndex={(endFrame - detail.startFrame) / detail.framesPerPeak}
+        width={width}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});
