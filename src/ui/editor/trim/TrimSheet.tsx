@@ -1,11 +1,39 @@
-import { getAudioFileName } from '../../../domain/names';
+import FileX from 'lucide-react-native/icons/file-x';
+import { useEffect, useState } from 'react';
+import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { useOverlay } from '../../components/useOverlay';
+import { SheetMessage } from '../SheetMessage';
 import { useEditorState } from '../useEditorSession';
+import { ClipTrimSheet } from './ClipTrimSheet';
 
 export function TrimSheet({ clipId, onClose }: { clipId: string; onClose: () => void }) {
   const overlay = useOverlay(onClose);
-  const { audioFiles, clips } = useEditorState((state) => state.document);
-  const subtitle = getAudioFileName(audioFiles[clips[clipId].audioFileId]);
-  return <Sheet overlay={overlay} title="Trim" subtitle={subtitle} />;
+  const currentDocument = useEditorState((state) => state.document);
+  const [document] = useState(currentDocument);
+  const clip = document.clips[clipId];
+  const isAudioMissing = useEditorState((state) => state.missingAudioFileIds.has(clip.audioFileId));
+
+  // Undo in a toast above the sheet can still change the tempo or remove the clip.
+  const isOutdated =
+    currentDocument.clips !== document.clips ||
+    currentDocument.project.bpm !== document.project.bpm;
+  useEffect(() => {
+    if (isOutdated) overlay.close();
+  }, [isOutdated, overlay]);
+
+  if (!isAudioMissing) return <ClipTrimSheet overlay={overlay} document={document} clip={clip} />;
+  return (
+    <Sheet
+      overlay={overlay}
+      title="Trim"
+      footer={<Button label="Close" variant="secondary" onPress={overlay.close} />}
+    >
+      <SheetMessage
+        icon={FileX}
+        title="Missing audio"
+        message="This clip's recording is no longer on this phone, so there's nothing to trim."
+      />
+    </Sheet>
+  );
 }
