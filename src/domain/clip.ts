@@ -1,4 +1,4 @@
-import { countFramesInBars } from './timing';
+import { countBarsToCover, countFramesInBars } from './timing';
 import type { BarRange, Clip, ProjectTiming } from './types';
 
 export function getClipEndBar(clip: Clip): number {
@@ -14,6 +14,11 @@ export function getSourceFrameAtBar(clip: Clip, barIndex: number, timing: Projec
   return (
     clip.offsetFrames + countFramesInBars({ startBar: clip.startBar, endBar: barIndex }, timing)
   );
+}
+
+/** True when `lengthBars` ends the clip before `endFrames` does. */
+export function hasAudioBeyondBars(clip: Clip, timing: ProjectTiming): boolean {
+  return clip.lengthBars < countBarsToCover(clip.endFrames - clip.offsetFrames, timing);
 }
 
 /** Returns the part of `clip` in `range`, with the same id and with its audio at the same time. */

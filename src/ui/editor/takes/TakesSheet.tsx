@@ -1,6 +1,66 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import { useMemo } from 'react';
+import { hasAudioBeyondBars } from '../../../domain/clip';
+import { MAX_BAR_COUNT } from '../../../domain/limits';
+import { listTakes } from '../../../domain/takeList';
+import type { AudioFile } from '../../../domain/types';
+import { placeAtSelectedCell } from '../../../engine/editor/clipCommands';
+import type { EditorState } from '../../../engine/editor/editorState';
 import { Sheet } from '../../components/Sheet';
 import { useOverlay } from '../../components/useOverlay';
+import { runAction } from '../../messages/runAction';
+import { SheetMessage } from '../SheetMessage';
+import { showEditToast } from '../showEditToast';
+import { useEditorSession, useEditorState } from '../useEditorSession';
+import { TakeList } from './TakeList';
+
+function describeSelectedCell({ document, armedTrackId, selectedBar }: EditorState): string {
+  const trackName = document.tracks.find(({ id }) => id === armedTrackId)?.name ?? 'a new track';
+  return `on ${trackName} at bar ${selectedBar + 1}`;
+}
 
 export function TakesSheet({ onClose }: { onClose: () => void }) {
-  return <Sheet overlay={useOverlay(onClose)} title="Takes" />;
+  const { editor } = useEditorSession();
+  const overlay = useOverlay(onClose);
+  const document = useEditorState((state) => state.document);
+  const cellDescription = useEditorState(describeSelectedCell);
+  const takes = useMemo(() => listTakes(document), [document]);
+
+  function placeTake(audioFile: AudioFile) {
+    const { clip, replacedClips } = placeAtSelectedCell(editor, audioFile);
+    // The toast of a replacement matters more, and there is one toast at a time.
+    if (hasAudioBeyondBars(clip, document.project) && replacedClips.length === 0) {
+      showEditToast(editor, { message: `The clip was cut at bar ${MAX_BAR_COUNT}` });
+    }
+    overlay.close();
+  }
+
+  if (takes.length === 0) {
+    return (
+      <Sheet overlay={overlay} title="Takes">
+        <SheetMessage
+          icon={AudioLines}
+          title="No takes yet"
+          message="Record or import something. It stays here even if you replace or delete its clip."
+        />
+      </Sheet>
+    );
+  }
+
+  // A virtualized list must not be inside the sheet's scroll view, so it is the footer.
+  return (
+    <Sheet
+      overlay={overlay}
+      title="Takes"
+      subtitle={`Tap + to put one ${cellDescription}`}
+      isContentPanningEnabled={false}
+      footer={
+        <TakeList
+          overlay={overlay}
+          takes={takes}
+          onPlace={(audioFile) => runAction(() => placeTake(audioFile))}
+        />
+      }
+    />
+  );
 }
