@@ -1,0 +1,97 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  applyTakeTempo,
+  countPickupBars,
+  type TakeTempo,
+} from '../../../domain/edits/takeTempoEdits';
+import type { Clip, ProjectTiming } from '../../../domain/types';
+import { applyPlacement } from '../../../engine/editor/clipCommands';
+import type { TakeAnalysis } from '../../../engine/freeTake/analyzeTake';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Sheet } from '../../components/Sheet';
+import { useOverlay } from '../../components/useOverlay';
+import { formatBpm } from '../../format/formatBpm';
+import { runAction } from '../../messages/runAction';
+import { useEditorSession, useEditorState } from '../useEditorSession';
+import { BarLimitNotice } from './BarLimitNotice';
+import { CONTROLS_HEIGHT, TempoControls } from './TempoControls';
+import { TempoPanel } from './TempoPanel';
+import { useTakeAnalysis } from './useTakeAnalysis';
+import { useTempoDraft } from './useTempoDraft';
+import { useTempoPlayback } from './useTempoPlayback';
+
+function getHeading(analysis: TakeAnalysis | null, tempo: TakeTempo | null, timing: ProjectTiming) {
+  if (!analysis) return { title: 'Finding the tempo…', subtitle: 'Your take is saved.' };
+  return {
+    title:
+      analysis.bpm === null ? 'No steady pulse found' : `Sounds like ${formatBpm(analysis.bpm)}`,
+    subtitle: tempo
+      ? `Drag the marker if bar ${countPickupBars(tempo, timing) + 1} starts somewhere else.`
+      : 'Play your take and tap along, or type the tempo.',
+  };
+}
+
+/** Suggests a tempo and a downbeat for `clip`, a take that was recorded without either. */
+export function TempoSheet({ clip, onClose }: { clip: Clip; onClose: () => void }) {
+  const { editor } = useEditorSession();
+  const overlay = useOverlay(onClose);
+  const document = useEditorState((state) => state.document);
+  const audioFile = document.audioFiles[clip.audioFileId];
+  const { analysis, progress } = useTakeAnalysis(audioFile, overlay.close);
+  const tempoDraft = useTempoDraft(analysis);
+  const { tempo } = tempoDraft;
+  const playback = useTempoPlayback(overlay, document, clip, tempo);
+
+  function acceptTempo() {
+    if (tempo) applyPlacement(editor, (draft) => applyTakeTempo(draft, clip.id, tempo));
+    overlay.close();
+  }
+
+  return (
+    <Sheet
+      {...getHeading(analysis, tempo, document.project)}
+      overlay={overlay}
+      // The sheet cannot be opened again, so a stray tap must not close it.
+      isDismissible={false}
+      isContentPanningEnabled={false}
+      footer={
+        <ButtonRow>
+          <Button label="Skip" variant="secondary" onPress={overlay.close} />
+          <Button
+            label={tempo ? `Use ${formatBpm(tempo.bpm)}` : 'Use tempo'}
+            isDisabled={!tempo}
+            onPress={() => runAction(acceptTempo)}
+          />
+        </ButtonRow>
+      }
+    >
+      <TempoPanel
+        document={document}
+        clip={clip}
+        analysis={analysis}
+        tempoDraft={tempoDraft}
+        isPlaying={playback.isPlaying}
+        onMarkerRelease={playback.restartIfPlaying}
+      />
+      {tempo && <BarLimitNotice document={document} clipId={clip.id} tempo={tempo} />}
+      {analysis ? (
+        <TempoControls
+          tempoDraft={tempoDraft}
+          isTapSuggested={analysis.bpm === null}
+          isPlaying={playback.isPlaying}
+          onPlayPress={playback.togglePlayback}
+        />
+      ) : (
+        <View style={styles.progress}>
+          <ProgressBar label="Finding the tempo" progress={progress} />
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { height: CONTROLS_HEIGHT, justifyContent: 'center' },
+});
