@@ -1,17 +1,9 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import type { ProjectSummary } from '../../domain/types';
 import { duplicateProject } from '../../engine/projects/duplicateProject';
-import { Button } from '../components/Button';
-import { Dialog } from '../components/Dialog';
-import { ProgressBar } from '../components/ProgressBar';
-import { useOverlay } from '../components/useOverlay';
+import { TaskDialog } from '../backup/TaskDialog';
+import { useTaskDialog } from '../backup/useTaskDialog';
 import { useEngine } from '../hooks/useEngine';
-import { useTask } from '../hooks/useTask';
-import { showErrorToast } from '../messages/runAction';
-import { showToast } from '../toast/showToast';
-
-/** Most copies finish sooner, and a dialog would only flash. */
-const DIALOG_DELAY_MS = 300;
 
 interface DuplicateFlowProps {
   project: ProjectSummary;
@@ -21,32 +13,26 @@ interface DuplicateFlowProps {
 /** Duplicates `project` when it mounts. */
 export function DuplicateFlow({ project, onClose }: DuplicateFlowProps) {
   const engine = useEngine();
-  const overlay = useOverlay(onClose);
-  const { progress, runTask, cancelTask } = useTask();
-  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const dialog = useTaskDialog(onClose);
 
-  const startDuplication = useEffectEvent(() => {
-    runTask((control) => duplicateProject(engine, project.id, control))
-      .then((copy) => showToast({ message: `Created “${copy.name}”` }), showErrorToast)
-      .finally(overlay.close);
-  });
-  useEffect(() => startDuplication(), []);
+  function startDuplication() {
+    void dialog.startTask(async (control) => {
+      const copy = await duplicateProject(engine, project.id, control);
+      return `Created “${copy.name}”`;
+    });
+  }
 
-  useEffect(() => {
-    if (overlay.isClosing) return cancelTask();
-    const timeoutId = setTimeout(() => setIsDialogVisible(true), DIALOG_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [cancelTask, overlay.isClosing]);
+  const handleMount = useEffectEvent(startDuplication);
+  useEffect(() => handleMount(), []);
 
-  if (!isDialogVisible) return null;
   return (
-    <Dialog
-      overlay={overlay}
-      title={`Duplicating “${project.name}”`}
-      canBackdropDismiss={false}
-      footer={<Button variant="secondary" label="Cancel" onPress={overlay.close} />}
-    >
-      <ProgressBar label="Duplicating" progress={progress ?? 1} />
-    </Dialog>
+    <TaskDialog
+      dialog={dialog}
+      title="Duplicating"
+      subject={`“${project.name}”`}
+      failureTitle="Couldn't duplicate"
+      retryLabel="Retry"
+      onRetry={startDuplication}
+    />
   );
 }

@@ -1,8 +1,11 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ProjectSummary } from '../../domain/types';
 import { renameStoredProject } from '../../engine/projects/renameStoredProject';
+import { BackupFlow } from '../backup/BackupFlow';
+import { RestoreFlow } from '../backup/RestoreFlow';
 import { ActionSheet } from '../components/ActionSheet';
 import { TextInputDialog } from '../components/TextInputDialog';
 import type { ActionItem } from '../components/types';
@@ -10,10 +13,10 @@ import { useEngine } from '../hooks/useEngine';
 import { DeleteProjectDialog } from './DeleteProjectDialog';
 import { DuplicateFlow } from './DuplicateFlow';
 
-export type OverlayRequest = {
-  kind: 'actions' | 'rename' | 'duplicate' | 'delete';
-  project: ProjectSummary;
-};
+export type OverlayRequest =
+  | { kind: 'actions' | 'rename' | 'duplicate' | 'delete'; project: ProjectSummary }
+  | { kind: 'backup'; projectIds: string[] }
+  | { kind: 'restore' };
 
 interface ProjectOverlayProps {
   request: OverlayRequest;
@@ -27,9 +30,11 @@ export function ProjectOverlay({ request, onChange }: ProjectOverlayProps) {
   const closeOverlay = () => onChange(null);
 
   function listActions(project: ProjectSummary): ActionItem[] {
+    const projectIds = [project.id];
     return [
       { icon: Pencil, label: 'Rename', onPress: () => onChange({ kind: 'rename', project }) },
       { icon: Copy, label: 'Duplicate', onPress: () => onChange({ kind: 'duplicate', project }) },
+      { icon: Archive, label: 'Back up', onPress: () => onChange({ kind: 'backup', projectIds }) },
       {
         icon: Trash,
         label: 'Delete',
@@ -60,6 +65,10 @@ export function ProjectOverlay({ request, onChange }: ProjectOverlayProps) {
       );
     case 'duplicate':
       return <DuplicateFlow project={request.project} onClose={closeOverlay} />;
+    case 'backup':
+      return <BackupFlow projectIds={request.projectIds} onClose={closeOverlay} />;
+    case 'restore':
+      return <RestoreFlow onClose={closeOverlay} />;
     case 'delete':
       return <DeleteProjectDialog project={request.project} onClose={closeOverlay} />;
   }

@@ -5,6 +5,7 @@ import { useEngine } from '../hooks/useEngine';
 import { EmptyProjects } from './EmptyProjects';
 import { NewProjectBar } from './NewProjectBar';
 import { ProjectOverlay, type OverlayRequest } from './ProjectOverlay';
+import { ProjectsMenu } from './ProjectsMenu';
 import { SearchableProjects } from './SearchableProjects';
 import { useOpenEditor } from './useOpenEditor';
 import { useProjects } from './useProjects';
@@ -25,7 +26,11 @@ export function ProjectsScreen() {
 
   return (
     <>
-      <Screen title="Projects" hasBottomBar>
+      <Screen
+        title="Projects"
+        trailing={<ProjectsMenu projects={projects} onSelect={setOverlayRequest} />}
+        hasBottomBar
+      >
         {projects.length === 0 ? (
           <EmptyProjects />
         ) : (
