@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '../components/Screen';
 import { useToastInset } from '../toast/useToastInset';
 import { SelectionActionBar } from './actions/SelectionActionBar';
+import { CalibrationOffer } from './CalibrationOffer';
 import { EmptyProjectHint } from './EmptyProjectHint';
 import { Grid } from './grid/Grid';
 import { NotesPanel } from './NotesPanel';
@@ -33,6 +34,7 @@ export function EditorLayout() {
         onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
       >
         {isNotesPanelOpen && <NotesPanel onClose={() => setIsNotesPanelOpen(false)} />}
+        <CalibrationOffer />
       </View>
       <TransportBar onBeforeStart={() => bpmFieldRef.current?.submitText()} />
     </Screen>

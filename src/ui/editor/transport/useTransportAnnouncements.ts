@@ -1,22 +1,16 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useEditorSession } from '../useEditorSession';
+import { useTakeStart } from '../useTakeStart';
 
 /**
  * Tells a screen reader that the transport has started. A take is announced once, before the input
  * opens, so that no speech begins at its first beat. `useStopToasts` announces the stop.
  */
 export function useTransportAnnouncements(): void {
-  const { editor, transport } = useEditorSession();
+  const { transport } = useEditorSession();
 
-  useEffect(
-    () =>
-      editor.store.subscribe((state, previousState) => {
-        const hasTakeStarted = state.isTakeActive && !previousState.isTakeActive;
-        if (hasTakeStarted) AccessibilityInfo.announceForAccessibility('Recording');
-      }),
-    [editor],
-  );
+  useTakeStart(() => AccessibilityInfo.announceForAccessibility('Recording'));
 
   useEffect(
     () =>

@@ -1,0 +1,89 @@
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { canOfferCalibration, isOverdub } from '../../domain/calibrationOffer';
+import type { OutputRoute } from '../../domain/types';
+import { IconButton } from '../components/IconButton';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { useEngine } from '../hooks/useEngine';
+import { runAction } from '../messages/runAction';
+import { useRootNavigation } from '../navigation/routes';
+import { useOutputRoute } from '../settings/useOutputRoute';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { MIN_TOUCH_SIZE } from '../theme/metrics';
+import { useEditorState, useTransportState } from './useEditorSession';
+import { useTakeStart } from './useTakeStart';
+
+const MESSAGE_BY_ROUTE: Record<OutputRoute, string> = {
+  speaker: 'Keep layers in time on the speaker',
+  wired: 'Keep layers in time on headphones',
+  bluetooth: 'Keep layers in time on Bluetooth',
+};
+
+/** Offers calibration before the first overdub on each unmeasured output route. */
+export function CalibrationOffer() {
+  const isOverdubNext = useEditorState((state) => isOverdub(state.document, state.armedTrackId));
+  // Until the transport has stopped, the count-in of a take may still measure the route.
+  const isStopped = useTransportState((state) => state.status === 'stopped');
+  return isOverdubNext && isStopped && <CurrentRouteOffer />;
+}
+
+/** Polls the route only while it is mounted. */
+function CurrentRouteOffer() {
+  const route = useOutputRoute();
+  const settings = useStore(useEngine().settings.store);
+  return route && canOfferCalibration(settings, route) && <OfferBanner route={route} />;
+}
+
+function OfferBanner({ route }: { route: OutputRoute }) {
+  const styles = useStyles();
+  const navigation = useRootNavigation();
+  const { settings } = useEngine();
+
+  function endOffer() {
+    const { calibrationOfferedRoutes } = settings.store.getState();
+    settings.updateSettings({ calibrationOfferedRoutes: [...calibrationOfferedRoutes, route] });
+  }
+
+  function openCalibration() {
+    navigation.navigate('Calibration');
+    endOffer();
+  }
+
+  useTakeStart(() => runAction(endOffer));
+
+  return (
+    <View style={styles.banner}>
+      <Text variant="caption" weight="medium" style={styles.message}>
+        {MESSAGE_BY_ROUTE[route]}
+      </Text>
+      <Touchable onPress={() => runAction(openCalibration)} style={styles.action}>
+        <Text weight="bold" color="accentText">
+          Calibrate
+        </Text>
+      </Touchable>
+      <IconButton
+        icon={X}
+        label="Skip calibration"
+        color="textMuted"
+        iconSize={18}
+        onPress={() => runAction(endOffer)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 20,
+    paddingRight: 4,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  message: { flex: 1, paddingVertical: 4 },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingLeft: 8 },
+}));
