@@ -1,8 +1,8 @@
 import sanitizeFileName from 'sanitize-filename';
 
 const MAX_FILE_NAME_BYTE_COUNT = 255;
-/** Brackets break Expo's file URIs on Android, and a lone surrogate cannot be percent-encoded. */
-const INVALID_URI_CHARACTERS = /[[\]\ud800-\udfff]/gu;
+/** These cannot be percent-encoded. */
+const LONE_SURROGATES = /[\ud800-\udfff]/gu;
 /** A leading dot hides a file, and Windows rejects a trailing one. */
 const SURROUNDING_DOTS_AND_SPACES = /^[. ]+|[. ]+$/g;
 const EXPORT_EXTENSION = /\.(wav|zip|dawproject)\s*$/i;
@@ -13,7 +13,10 @@ function sanitizeBaseName(text: string): string {
     .normalize('NFC')
     .replace(/\s+/g, ' ')
     .replace(SURROUNDING_DOTS_AND_SPACES, '')
-    .replace(INVALID_URI_CHARACTERS, '/');
+    .replace(LONE_SURROGATES, '')
+    // Square brackets break Expo's file URIs on Android.
+    .replaceAll('[', '(')
+    .replaceAll(']', ')');
   // The library removes a Windows device name, such as "Aux", unless it has a prefix.
   const prefixedName = `_${name}`;
   if (sanitizeFileName(prefixedName) === '_') return '';

@@ -38,7 +38,7 @@ async function streamZip(entries: ZipEntrySource[], writeBlock: WriteBlock): Pro
     await source.streamBlocks((bytes) => {
       file.size += bytes.length;
       file.crc = updateCrc32(bytes, file.crc);
-      file.ondata?.(null, bytes.slice(), false);
+      file.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, false);
       return flushBlocks();
     });
     file.ondata?.(null, new Uint8Array(0), true);
