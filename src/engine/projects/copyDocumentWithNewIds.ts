@@ -1,5 +1,5 @@
-import type { AudioFile, Clip, CreateId, ProjectDocument } from '../../domain/types';
-import { getAudioFilePath } from '../../storage/audioFilePaths';
+import type { AudioFile, CreateId, ProjectDocument } from '../../domain/types';
+import { convertToDocument, convertToManifestProject } from '../backup/manifestProject';
 
 export interface AudioFileCopy {
   original: AudioFile;
@@ -12,33 +12,13 @@ interface DocumentCopy {
   audioFileCopies: AudioFileCopy[];
 }
 
-/** Gives every row a new id, and every audio file the path that follows from its new ids. */
+/** A manifest project has no ids or paths, so a round trip assigns new ones as Restore does. */
 export function copyDocumentWithNewIds(source: ProjectDocument, createId: CreateId): DocumentCopy {
-  const projectId = createId();
-
-  const newTrackIds: Record<string, string> = {};
-  const tracks = source.tracks.map((track) => {
-    newTrackIds[track.id] = createId();
-    return { ...track, id: newTrackIds[track.id], projectId };
-  });
-
-  const newAudioFileIds: Record<string, string> = {};
-  const audioFiles: Record<string, AudioFile> = {};
-  const audioFileCopies: AudioFileCopy[] = [];
-  for (const original of Object.values(source.audioFiles)) {
-    const id = createId();
-    newAudioFileIds[original.id] = id;
-    audioFiles[id] = { ...original, id, projectId, path: getAudioFilePath(projectId, id) };
-    audioFileCopies.push({ original, copy: audioFiles[id] });
-  }
-
-  const clips: Record<string, Clip> = {};
-  for (const clip of Object.values(source.clips)) {
-    const id = createId();
-    const trackId = newTrackIds[clip.trackId];
-    clips[id] = { ...clip, id, trackId, audioFileId: newAudioFileIds[clip.audioFileId] };
-  }
-
-  const project = { ...source.project, id: projectId };
-  return { document: { project, tracks, clips, audioFiles }, audioFileCopies };
+  const document = convertToDocument(convertToManifestProject(source, []), createId(), createId);
+  const copies = Object.values(document.audioFiles);
+  const audioFileCopies = Object.values(source.audioFiles).map((original, audioFileIndex) => ({
+    original,
+    copy: copies[audioFileIndex],
+  }));
+  return { document, audioFileCopies };
 }
