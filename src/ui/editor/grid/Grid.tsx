@@ -1,5 +1,60 @@
-import { View } from 'react-native';
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { MAX_BAR_COUNT } from '../../../domain/limits';
+import { useEditorState } from '../useEditorSession';
+import { computeGridLayout, type GridLayout, type Size } from './geometry/gridLayout';
+import { getDefaultBarWidth } from './geometry/zoom';
+import { HeaderColumn } from './headers/HeaderColumn';
+import { HeaderCorner } from './headers/HeaderCorner';
+import { NoTracksMessage } from './NoTracksMessage';
+import { Timeline } from './Timeline';
+import { useGridView } from './viewport/useGridView';
+import { useViewportValues, ViewportProvider } from './viewport/useViewport';
+import { zoomViewport } from './viewport/zoomViewport';
 
-export function Grid() {
-  return <View style={{ flex: 1 }} />;
+/** The ruler, the track headers and the lanes. It fills its parent. */
+export const Grid = memo(function Grid() {
+  const windowSize = useSafeAreaFrame();
+  const [size, setSize] = useState<Size>(windowSize);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const trackCount = useEditorState((state) => state.document.tracks.length);
+  // A take grows the project as far as it needs to.
+  const barCount = useEditorState((state) =>
+    state.isTakeActive ? MAX_BAR_COUNT : state.document.project.barCount,
+  );
+  const layout = useMemo(
+    () => computeGridLayout(size, { isCollapsed, barCount, trackCount }),
+    [size, isCollapsed, barCount, trackCount],
+  );
+  const viewport = useViewportValues(getDefaultBarWidth(layout));
+
+  function toggleHeaders() {
+    const nextLayout = computeGridLayout(size, { isCollapsed: !isCollapsed, barCount, trackCount });
+    zoomViewport(viewport, getDefaultBarWidth(nextLayout) / getDefaultBarWidth(layout), nextLayout);
+    viewport.scrollY.set((viewport.scrollY.get() * nextLayout.rowHeight) / layout.rowHeight);
+    setIsCollapsed(nextLayout.isCollapsed);
+  }
+
+  return (
+    <ViewportProvider value={viewport}>
+      <View style={styles.grid} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+        <HeaderCorner layout={layout} onToggle={toggleHeaders} />
+        <ScrolledContent layout={layout} />
+        {trackCount === 0 && <NoTracksMessage />}
+      </View>
+    </ViewportProvider>
+  );
+});
+
+function ScrolledContent({ layout }: { layout: GridLayout }) {
+  const view = useGridView(layout);
+  return (
+    <>
+      <Timeline view={view} />
+      <HeaderColumn view={view} />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({ grid: { flex: 1 } });

@@ -1,0 +1,50 @@
+import { useMemo } from 'react';
+import { getResizeLimits, resizeClip } from '../../../../domain/edits/trimEdits';
+import type { BarRange } from '../../../../domain/types';
+import { useEditorSession, useEditorState } from '../../useEditorSession';
+import { getClipBounds, type ClipBounds } from '../geometry/clipBounds';
+import { findHandleAtPoint, moveRangeEdge, type RangeEdge } from '../geometry/dragTargets';
+import type { GridLayout } from '../geometry/gridLayout';
+import { useSnappingDrag, type SnappingDrag } from './useSnappingDrag';
+
+interface Handle {
+  bounds: ClipBounds;
+  limits: BarRange;
+  edge: RangeEdge;
+}
+
+/** Drags an edge handle of the selected clip. Each snap is previewed, so it is drawn and heard. */
+export function useClipResize(clipId: string | null, layout: GridLayout): SnappingDrag<ClipBounds> {
+  const { editor } = useEditorSession();
+  const document = useEditorState((state) => state.document);
+  const { rowHeight } = layout;
+
+  const selection = useMemo(() => {
+    if (clipId === null) return null;
+    const clip = document.clips[clipId];
+    return {
+      bounds: getClipBounds(clip, document.tracks),
+      limits: getResizeLimits(document, clip),
+    };
+  }, [clipId, document]);
+
+  return useSnappingDrag<Handle, ClipBounds>({
+    layout,
+    scrollableBarCount: Math.max(layout.barCount, selection?.limits.endBar ?? 0),
+    canMoveVertically: false,
+    findSource: (point, barWidth) => {
+      'worklet';
+      if (!selection) return null;
+      const edge = findHandleAtPoint(selection.bounds, point, { barWidth, rowHeight });
+      return edge && { ...selection, edge };
+    },
+    getTarget: ({ bounds, limits, edge }, delta) => {
+      'worklet';
+      return { ...bounds, ...moveRangeEdge(bounds, edge, delta.bar, limits) };
+    },
+    onSnap: (target) => editor.previewEdit((draft) => resizeClip(draft, target.clipId, target)),
+    onCommit: (target) => editor.applyEdit((draft) => resizeClip(draft, target.clipId, target)),
+    // An empty edit discards the preview.
+    onCancel: () => editor.applyEdit(() => undefined),
+  });
+}

@@ -1,0 +1,121 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { HapticEffect } from '../../../../services/system';
+import { runAction } from '../../../messages/runAction';
+import { useEditorState } from '../../useEditorSession';
+import { useHaptics } from '../../useHaptics';
+import { areFieldsEqual } from '../geometry/areFieldsEqual';
+import type { GridPoint } from '../geometry/dragTargets';
+import { getMaxScrollX, type GridLayout } from '../geometry/gridLayout';
+import { constrainScroll } from '../viewport/scrollAnimations';
+import { useViewport } from '../viewport/useViewport';
+import { useDragTracker } from './useDragTracker';
+import { useEdgeScroll } from './useEdgeScroll';
+
+/** A finger that moves less than this is tapping. */
+export const DRAG_MIN_DISTANCE = 8;
+
+interface SnappingDragOptions<Source, Target> {
+  layout: GridLayout;
+  /** How far a drag at the right edge may scroll. */
+  scrollableBarCount: number;
+  canMoveVertically: boolean;
+  /** A worklet. Returns what a touch at `point` would drag, or null to fail the gesture. */
+  findSource: (point: GridPoint, barWidth: number) => Source | null;
+  /** A worklet. Returns the snapped result, as an object of primitives. */
+  getTarget: (source: Source, delta: GridPoint) => Target;
+  onSnap?: (target: Target) => void;
+  onCommit: (target: Target) => void;
+  onCancel?: () => void;
+}
+
+export interface SnappingDrag<Target> {
+  gesture: PanGesture;
+  /** Null unless a drag is in progress. */
+  target: Target | null;
+  /** The unsnapped distance of the drag in progress. */
+  delta: SharedValue<GridPoint>;
+}
+
+/** A drag on the UI thread that calls JavaScript only when it snaps, and once on release. */
+export function useSnappingDrag<Source, Target extends object>(
+  options: SnappingDragOptions<Source, Target>,
+): SnappingDrag<Target> {
+  const { layout, scrollableBarCount, canMoveVertically, findSource, getTarget } = options;
+  const { scrollX, barWidth, isFollowingPlayhead, gestureEndTimeMs } = useViewport();
+  const playHapticEffect = useHaptics();
+  const isTakeActive = useEditorState((state) => state.isTakeActive);
+  const tracker = useDragTracker(layout.rowHeight, canMoveVertically);
+  const source = useSharedValue<Source | null>(null);
+  const latestTarget = useSharedValue<Target | null>(null);
+  const delta = useSharedValue<GridPoint>({ bar: 0, track: 0 });
+  const [target, setTarget] = useState<Target | null>(null);
+  const isActive = target !== null;
+
+  function showTarget(nextTarget: Target, hapticEffect: HapticEffect) {
+    setTarget(nextTarget);
+    playHapticEffect(hapticEffect);
+    runAction(() => options.onSnap?.(nextTarget));
+  }
+
+  function finishDrag(finalTarget: Target | null) {
+    setTarget(null);
+    runAction(() => (finalTarget ? options.onCommit(finalTarget) : options.onCancel?.()));
+  }
+
+  const updateTarget = () => {
+    'worklet';
+    const dragSource = source.get();
+    if (dragSource === null) return;
+    delta.set(tracker.getDelta());
+    const previousTarget = latestTarget.get();
+    const nextTarget = getTarget(dragSource, delta.get());
+    if (previousTarget && areFieldsEqual(nextTarget, previousTarget)) return;
+    latestTarget.set(nextTarget);
+    scheduleOnRN(showTarget, nextTarget, previousTarget ? 'snap' : 'lift');
+  };
+
+  const handleMove = ({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }) => {
+    'worklet';
+    isFollowingPlayhead.set(false);
+    tracker.movePointer(absoluteX, absoluteY);
+    updateTarget();
+  };
+
+  const gesture = Gesture.Pan()
+    .enabled(!isTakeActive)
+    .maxPointers(1)
+    .onTouchesDown(({ numberOfTouches, changedTouches }, stateManager) => {
+      if (latestTarget.get() !== null) return;
+      const point = tracker.startTracking(changedTouches[0]);
+      source.set(numberOfTouches === 1 ? findSource(point, barWidth.get()) : null);
+      if (source.get() === null) stateManager.fail();
+    })
+    .onStart(handleMove)
+    .onUpdate(handleMove)
+    .onEnd((_event, isReleased) => {
+      scheduleOnRN(finishDrag, isReleased ? latestTarget.get() : null);
+      latestTarget.set(null);
+      tracker.stopTracking();
+      gestureEndTimeMs.set(Date.now());
+    });
+
+  useEdgeScroll({
+    layout: { ...layout, barCount: scrollableBarCount },
+    pointer: tracker.pointer,
+    isActive,
+    onScroll: updateTarget,
+  });
+
+  // The drag may have scrolled past the project's end.
+  const constrainScrollX = useEffectEvent(() =>
+    constrainScroll(scrollX, getMaxScrollX(layout, barWidth.get())),
+  );
+  useEffect(() => {
+    if (!isActive) constrainScrollX();
+  }, [isActive]);
+
+  return { gesture, target, delta };
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useEditorState } from '../../useEditorSession';
+import { EXPANDED_HEADER_WIDTH, RULER_HEIGHT } from '../geometry/gridLayout';
+import { useScrollGesture } from '../gestures/useScrollGesture';
+import type { GridView } from '../viewport/useGridView';
+import { useViewport } from '../viewport/useViewport';
+import { AddTrackButton } from './AddTrackButton';
+import { TrackHeader } from './TrackHeader';
+import { TrackOverlays, type TrackOverlay } from './TrackOverlays';
+
+export function HeaderColumn({ view: { layout, region } }: { view: GridView }) {
+  const { scrollY } = useViewport();
+  const tracks = useEditorState((state) => state.document.tracks);
+  const [overlay, setOverlay] = useState<TrackOverlay | null>(null);
+  const scrollGesture = useScrollGesture('y', layout);
+  const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.get() }] }));
+  const { isCollapsed, headerWidth, rowHeight } = layout;
+
+  return (
+    <>
+      <GestureDetector gesture={scrollGesture}>
+        <View collapsable={false} style={styles.column}>
+          <View collapsable={false} style={[styles.swipeArea, { width: headerWidth }]} />
+          <Animated.View
+            style={[styles.content, { paddingTop: tracks.length * rowHeight }, scrollStyle]}
+          >
+            {tracks.slice(region.startTrackIndex, region.endTrackIndex).map((track) => (
+              <TrackHeader
+                key={track.id}
+                track={track}
+                isCollapsed={isCollapsed}
+                width={headerWidth}
+                height={rowHeight}
+                onOpenOverlay={setOverlay}
+              />
+            ))}
+            <AddTrackButton />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      {overlay && <TrackOverlays overlay={overlay} onChange={setOverlay} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // + Track keeps its width when the headers collapse, so touches beside them pass to the lanes.
+  column: {
+    position: 'absolute',
+    top: RULER_HEIGHT,
+    bottom: 0,
+    width: EXPANDED_HEADER_WIDTH,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  swipeArea: { position: 'absolute', top: 0, bottom: 0 },
+  content: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+});

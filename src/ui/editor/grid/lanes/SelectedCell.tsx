@@ -1,0 +1,61 @@
+import Mic from 'lucide-react-native/icons/mic';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { radii } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/useTheme';
+import { useEditorState, useTransportState } from '../../useEditorSession';
+import { isLiveClipVisible } from '../clips/LiveClip';
+import type { ClipBounds } from '../geometry/clipBounds';
+import { findClipAtPoint, type GridScale } from '../geometry/dragTargets';
+import { getBlockStyle } from '../geometry/rangeStyles';
+import { getBarsPerCell } from '../geometry/zoom';
+
+/** Marks where the next take starts. Over a clip it leaves the name and the waveform visible. */
+export function SelectedCell({ scale, clips }: { scale: GridScale; clips: ClipBounds[] }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const trackIndex = useEditorState(({ document, armedTrackId }) =>
+    document.tracks.findIndex(({ id }) => id === armedTrackId),
+  );
+  const selectedBar = useEditorState((state) => state.selectedBar);
+  // A take that begins during playback starts at a bar of its own.
+  const startBar = useTransportState((state) => state.liveTake?.cell.barIndex) ?? selectedBar;
+  const hasLiveClip = useTransportState(isLiveClipVisible);
+  if (trackIndex < 0 || hasLiveClip) return null;
+
+  const isCovered = findClipAtPoint(clips, { bar: startBar, track: trackIndex }) !== null;
+  const hasIcon = getBarsPerCell(scale.barWidth) === 1;
+  const blockStyle = getBlockStyle({ trackIndex, startBar, endBar: startBar + 1 }, scale);
+
+  return (
+    <View
+      testID="selected-cell"
+      style={[blockStyle, styles.cell, isCovered ? styles.coveredCell : styles.emptyCell]}
+    >
+      {hasIcon && !isCovered && <Mic size={20} color={colors.record} />}
+      {hasIcon && isCovered && (
+        <View style={styles.badge}>
+          <Mic size={12} strokeWidth={2.5} color={colors.onRecord} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  cell: { borderWidth: 2, borderColor: colors.record, pointerEvents: 'none' },
+  emptyCell: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.recordTint },
+  coveredCell: {
+    justifyContent: 'flex-end',
+    boxShadow: `inset 0 0 0 1px ${colors.background}, 0 0 0 1px ${colors.background}`,
+  },
+  badge: {
+    width: 18,
+    height: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopRightRadius: radii.clip,
+    borderBottomLeftRadius: 6,
+    backgroundColor: colors.record,
+  },
+}));

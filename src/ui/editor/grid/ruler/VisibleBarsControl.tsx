@@ -1,0 +1,33 @@
+import { getMaxScrollX, type GridLayout } from '../geometry/gridLayout';
+import { ScrollControl } from '../viewport/ScrollControl';
+import { useViewport } from '../viewport/useViewport';
+import { zoomViewport } from '../viewport/zoomViewport';
+
+/** Does for a screen reader what a horizontal swipe and a pinch do. */
+export function VisibleBarsControl({ layout }: { layout: GridLayout }) {
+  const viewport = useViewport();
+
+  function getExtent() {
+    const barWidth = viewport.barWidth.get();
+    return { itemSize: barWidth, maxOffset: getMaxScrollX(layout, barWidth) };
+  }
+
+  return (
+    <ScrollControl
+      itemName="bars"
+      itemCount={layout.barCount}
+      offset={viewport.scrollX}
+      viewportSize={layout.viewportWidth}
+      getExtent={getExtent}
+      onScroll={() => viewport.isFollowingPlayhead.set(false)}
+      otherActions={[
+        { name: 'zoomIn', label: 'Zoom in', onPerform: () => zoomViewport(viewport, 2, layout) },
+        {
+          name: 'zoomOut',
+          label: 'Zoom out',
+          onPerform: () => zoomViewport(viewport, 0.5, layout),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import { useShallow } from 'zustand/react/shallow';
+import { getLoopRange } from '../../../domain/document';
+import type { BarRange } from '../../../domain/types';
+import { useEditorState } from '../useEditorSession';
+
+/** Null while the loop is switched off. */
+export function useActiveLoop(): BarRange | null {
+  return useEditorState(
+    useShallow(({ document: { project } }) => (project.loopEnabled ? getLoopRange(project) : null)),
+  );
+}

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { createRequiredContext } from '../../../hooks/createRequiredContext';
+
+/**
+ * What changes on every frame, and so stays out of React. The ruler, the headers and the lanes are
+ * all positioned from these values, which locks them together as separate scroll views cannot.
+ */
+export interface Viewport {
+  scrollX: SharedValue<number>;
+  scrollY: SharedValue<number>;
+  barWidth: SharedValue<number>;
+  /** Fractional and smoothed. */
+  playheadBar: SharedValue<number>;
+  isPinching: SharedValue<boolean>;
+  isFollowingPlayhead: SharedValue<boolean>;
+  /** The `Date.now()` at the end of the latest touch that scrolled, dragged or stopped a fling. */
+  gestureEndTimeMs: SharedValue<number>;
+}
+
+export const [ViewportProvider, useViewport] = createRequiredContext<Viewport>('ViewportProvider');
+
+/** Returns the same object on every render. */
+export function useViewportValues(initialBarWidth: number): Viewport {
+  const [viewport] = useState({
+    scrollX: useSharedValue(0),
+    scrollY: useSharedValue(0),
+    barWidth: useSharedValue(initialBarWidth),
+    playheadBar: useSharedValue(0),
+    isPinching: useSharedValue(false),
+    isFollowingPlayhead: useSharedValue(false),
+    gestureEndTimeMs: useSharedValue(0),
+  });
+  return viewport;
+}
