@@ -29,7 +29,7 @@ export function ActionBar({ label, children, items, style }: ActionBarProps) {
   return (
     <View role="toolbar" style={[styles.bar, style]}>
       {label !== undefined && (
-        <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle" style={styles.label}>
+        <Text weight="semibold" numberOfLines={1} style={styles.label}>
           {label}
         </Text>
       )}
