@@ -15,9 +15,10 @@ describe.each([
   const monoFormat = { channelCount: 1, bitDepth } as const;
 
   it('writes the same values to both stereo channels', () => {
-    const expectedValues = [fullScale / 2, -fullScale / 4];
+    const expectedValues = [0x123456, -0x654321].map((value) => value >> (24 - bitDepth));
+    const samples = expectedValues.map((value) => value / fullScale);
 
-    const channels = encodeAndParse([0.5, -0.25], { channelCount: 2, bitDepth });
+    const channels = encodeAndParse(samples, { channelCount: 2, bitDepth });
 
     expect(channels).toEqual([expectedValues, expectedValues]);
   });
