@@ -12,10 +12,10 @@ const BLOCK_FRAME_COUNT = 16_384;
 
 /** Stores `audio` as mono at the target's sample rate. A rejection can leave a partial file. */
 export async function writeDecodedAudio(
-  { clock, fileStore }: Services,
+  { clock, fileStore }: Pick<Services, 'clock' | 'fileStore'>,
   audio: DecodedAudio,
   target: Pick<AudioFile, 'path' | 'sampleRate'>,
-  control: TaskControl,
+  control?: TaskControl,
 ): Promise<{ frameCount: number; peaks: Peaks }> {
   const reportProgress = createProgressReporter(clock, control);
   const { frameCount, renderBlock } = createMonoResampler(audio, target.sampleRate);
