@@ -15,7 +15,7 @@ export function ToastCard({ message, advice, actions = [], isPersistent, isError
 
   return (
     <View style={styles.card}>
-      <View style={styles.content}>
+      <View style={[styles.content, actions.length > 1 && styles.wrappingContent]}>
         <View accessible role="alert" style={styles.message}>
           {isError && <CircleAlert size={20} color={colors.record} style={styles.icon} />}
           <View style={styles.messageText}>
@@ -70,7 +70,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceRaised,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  wrappingContent: { flexWrap: 'wrap' },
   message: {
     flexShrink: 1,
     flexDirection: 'row',
