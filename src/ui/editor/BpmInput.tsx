@@ -1,5 +1,5 @@
-import { useState, type RefObject } from 'react';
-import { Pressable, View, type TextInput as NativeTextInput } from 'react-native';
+import { useEffect, useState, type RefObject } from 'react';
+import { Keyboard, Pressable, View, type TextInput as NativeTextInput } from 'react-native';
 import { Text } from '../components/Text';
 import { TextInput } from '../components/TextInput';
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -41,6 +41,13 @@ export function BpmInput({
 }: BpmInputProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+
+  // Android's Back hides the keyboard and leaves the input focused.
+  useEffect(() => {
+    if (!isFocused) return;
+    const subscription = Keyboard.addListener('keyboardDidHide', () => inputRef.current?.blur());
+    return () => subscription.remove();
+  }, [inputRef, isFocused]);
 
   function handleBlur() {
     setIsFocused(false);
