@@ -1,5 +1,5 @@
 /** Bounds each read and write of a file that is copied without decoding. */
-export const COPY_BLOCK_BYTE_COUNT = 131_072;
+const COPY_BLOCK_BYTE_COUNT = 131_072;
 
 export type WriteBlock = (bytes: Uint8Array) => Promise<void>;
 

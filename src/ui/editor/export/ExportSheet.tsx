@@ -7,13 +7,12 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Sheet } from '../../components/Sheet';
 import { useOverlay } from '../../components/useOverlay';
 import { useEngine } from '../../hooks/useEngine';
-import { hideToast } from '../../toast/showToast';
 import { useEditorState } from '../useEditorSession';
 import { ExportActions } from './ExportActions';
 import { ExportFields } from './ExportFields';
 import { ExportStatus } from './ExportStatus';
 import { OmittedAudioNotice } from './OmittedAudioNotice';
-import { shareExport } from './shareExport';
+import { hideShareToast, shareExport } from './shareExport';
 import { useExport } from './useExport';
 
 export function ExportSheet({ onClose }: { onClose: () => void }) {
@@ -37,7 +36,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
   const isRendering = state.status === 'rendering';
 
   // The previous export's toast would offer a file that the next export deletes.
-  useEffect(hideToast, []);
+  useEffect(() => hideShareToast(), []);
 
   function closeAndShare(result: ExportResult) {
     overlay.closeAndRun(() => void shareExport(shareSheet, result));
