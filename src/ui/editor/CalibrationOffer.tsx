@@ -12,7 +12,7 @@ import { useRootNavigation } from '../navigation/routes';
 import { useOutputRoute } from '../settings/useOutputRoute';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE } from '../theme/metrics';
-import { useEditorState, useTransportState } from './useEditorSession';
+import { useEditorSession, useEditorState } from './useEditorSession';
 import { useTakeStart } from './useTakeStart';
 
 const MESSAGE_BY_ROUTE: Record<OutputRoute, string> = {
@@ -24,9 +24,8 @@ const MESSAGE_BY_ROUTE: Record<OutputRoute, string> = {
 /** Offers calibration before the first overdub on each unmeasured output route. */
 export function CalibrationOffer() {
   const isOverdubNext = useEditorState((state) => isOverdub(state.document, state.armedTrackId));
-  // Until the transport has stopped, the count-in of a take may still measure the route.
-  const isStopped = useTransportState((state) => state.status === 'stopped');
-  return isOverdubNext && isStopped && <CurrentRouteOffer />;
+  const isTakeActive = useEditorState((state) => state.isTakeActive);
+  return isOverdubNext && !isTakeActive && <CurrentRouteOffer />;
 }
 
 /** Polls the route only while it is mounted. */
@@ -40,13 +39,15 @@ function OfferBanner({ route }: { route: OutputRoute }) {
   const styles = useStyles();
   const navigation = useRootNavigation();
   const { settings } = useEngine();
+  const { transport } = useEditorSession();
 
   function endOffer() {
     const { calibrationOfferedRoutes } = settings.store.getState();
     settings.updateSettings({ calibrationOfferedRoutes: [...calibrationOfferedRoutes, route] });
   }
 
-  function openCalibration() {
+  async function openCalibration() {
+    await transport.stopTransport();
     navigation.navigate('Calibration');
     endOffer();
   }

@@ -26,7 +26,7 @@ export function EditorLayout() {
       <View style={styles.grid}>
         <Grid />
         <SelectionActionBar />
-        <CountInOverlay />
+        <CountInOverlay isCompact={isNotesPanelOpen} />
       </View>
       {!isNotesPanelOpen && <EmptyProjectHint />}
       <View
@@ -41,4 +41,7 @@ export function EditorLayout() {
   );
 }
 
-const styles = StyleSheet.create({ grid: { flex: 1 }, panel: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  grid: { flex: 1, overflow: 'hidden' },
+  panel: { flexShrink: 1 },
+});

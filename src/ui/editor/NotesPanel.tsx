@@ -57,7 +57,7 @@ export function NotesPanel({ onClose }: { onClose: () => void }) {
       </View>
       <TextInput
         label="Notes"
-        placeholder="Lyrics, chords, anything to remember"
+        placeholder="Write lyrics, chords or ideas"
         multiline
         // Autocorrection would rewrite chord names.
         autoCorrect={false}

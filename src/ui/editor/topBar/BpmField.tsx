@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import type { TextInput as NativeTextInput } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { parseBpm } from '../../../domain/tempo';
 import { runAction } from '../../messages/runAction';
 import { BpmInput } from '../BpmInput';
@@ -7,12 +8,16 @@ import { useEditorSession, useEditorState } from '../useEditorSession';
 import { useSaveOnLeave } from '../useSaveOnLeave';
 import { applyBpm } from './applyBpm';
 
+/** On a narrower screen, "127.5" fits beside Tap only in a smaller font. */
+const MIN_FULL_SIZE_WIDTH = 380;
+
 export interface BpmFieldHandle {
   /** Applies the typed text, if any, and ends the editing. Throws when the text is refused. */
   submitText(): void;
 }
 
 export function BpmField({ ref }: { ref: Ref<BpmFieldHandle> }) {
+  const isScreenNarrow = useSafeAreaFrame().width < MIN_FULL_SIZE_WIDTH;
   const { editor } = useEditorSession();
   const bpm = useEditorState((state) => state.document.project.bpm);
   const isTakeActive = useEditorState((state) => state.isTakeActive);
@@ -41,7 +46,7 @@ export function BpmField({ ref }: { ref: Ref<BpmFieldHandle> }) {
       inputRef={inputRef}
       label="BPM"
       text={text}
-      fontSize={24}
+      fontSize={isScreenNarrow ? 20 : 24}
       onChangeText={setTypedText}
       onEditEnd={() => runAction(applyTypedText)}
       isDisabled={isTakeActive}

@@ -57,7 +57,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
-  tapTouchArea: { flexBasis: 72, flexShrink: 4, minWidth: MIN_TOUCH_SIZE, padding: TAP_PADDING },
+  tapTouchArea: { width: '34%', minWidth: MIN_TOUCH_SIZE, padding: TAP_PADDING },
   tapButton: {
     flex: 1,
     alignItems: 'center',

@@ -5,25 +5,42 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/metrics';
 import { useEditorState, useTransportState } from '../useEditorSession';
 
-/** Counts the bars down until a take starts, and the beats of the last bar up, as a drummer does. */
-export function CountInOverlay() {
+interface CountInOverlayProps {
+  /** True when the notes leave little of the grid. */
+  isCompact: boolean;
+}
+
+/** Counts the bars down until a take starts, then the beats of the last bar up from 1. */
+export function CountInOverlay({ isCompact }: CountInOverlayProps) {
   const styles = useStyles();
   const beatsPerBar = useEditorState((state) => state.document.project.beatsPerBar);
+  const trackCount = useEditorState((state) => state.document.tracks.length);
   const remainingBeatCount = useTransportState((state) => state.remainingBeatCount);
   if (remainingBeatCount === 0) return null;
 
   const remainingBarCount = Math.ceil(remainingBeatCount / beatsPerBar);
   const beatNumber = remainingBarCount * beatsPerBar - remainingBeatCount + 1;
   const isLastBar = remainingBarCount === 1;
+  const canCoverTracks = isCompact || trackCount > 1;
   const label = isLastBar
     ? `Counting in, beat ${beatNumber} of ${beatsPerBar}`
     : `Recording in ${formatCount(remainingBarCount, 'bar')}`;
 
   return (
     <View style={styles.layer}>
-      <View accessible role="timer" aria-label={label} style={styles.card}>
+      <View
+        accessible
+        role="timer"
+        aria-label={label}
+        style={[styles.content, canCoverTracks && styles.card]}
+      >
         {isLastBar ? (
-          <Text variant="display" isTabular allowFontScaling={false} style={styles.beatNumber}>
+          <Text
+            variant="display"
+            isTabular
+            allowFontScaling={false}
+            style={isCompact ? styles.compactBeatNumber : styles.beatNumber}
+          >
             {beatNumber}
           </Text>
         ) : (
@@ -53,15 +70,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  // The screen's own color: the card shows only where it covers cells and clips.
+  content: { minWidth: 168, alignItems: 'center', padding: 24, paddingTop: 8 },
   card: {
-    minWidth: 168,
-    alignItems: 'center',
-    padding: 24,
-    paddingTop: 8,
     borderRadius: radii.sheet,
-    backgroundColor: colors.background,
+    backgroundColor: colors.surface,
+    boxShadow: `0 8px 32px ${colors.shadow}`,
   },
+  compactBeatNumber: { lineHeight: 88, letterSpacing: 0 },
   beatNumber: { fontSize: 128, lineHeight: 148, letterSpacing: 0 },
   countdown: { marginTop: 12, marginBottom: 16 },
   dots: { flexDirection: 'row', gap: 12 },

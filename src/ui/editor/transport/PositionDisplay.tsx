@@ -5,6 +5,12 @@ import { Text } from '../../components/Text';
 import { formatClockTime } from '../../format/formatClockTime';
 import { useEditorState, useTransportState } from '../useEditorSession';
 
+/** More digits get a smaller font, so that the display keeps its width. */
+function getPositionVariant(barNumber: number) {
+  if (barNumber < 10) return 'headline';
+  return barNumber < 100 ? 'sheetTitle' : 'button';
+}
+
 /** Renders once per beat or second. */
 export function PositionDisplay() {
   const project = useEditorState((state) => state.document.project);
@@ -22,18 +28,22 @@ export function PositionDisplay() {
       style={styles.display}
     >
       <Text
-        variant="headline"
+        variant={getPositionVariant(barNumber)}
         color={isTakeActive ? 'record' : 'text'}
         isTabular
         allowFontScaling={false}
+        style={styles.position}
       >
         {`${barNumber}.${beatNumber}`}
       </Text>
-      <Text variant="caption" color="textMuted" isTabular>
+      <Text variant="caption" color="textMuted" isTabular maxFontSizeMultiplier={1.2}>
         {time}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ display: { alignItems: 'flex-end', paddingRight: 4 } });
+const styles = StyleSheet.create({
+  display: { minWidth: 50, alignItems: 'flex-end', paddingRight: 4 },
+  position: { lineHeight: 30 },
+});

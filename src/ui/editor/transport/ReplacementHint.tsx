@@ -3,9 +3,6 @@ import { Text } from '../../components/Text';
 import { getClipName } from '../../messages/describeEdit';
 import { useEditorState, useTransportState } from '../useEditorSession';
 
-/** The largest scale at which "Replaces" fits between Record and the position at 360 points. */
-const MAX_HINT_SCALE = 1.1;
-
 export function ReplacementHint() {
   const isPlaying = useTransportState((state) => state.status === 'playing');
   const clipName = useEditorState((state) => {
@@ -20,7 +17,8 @@ export function ReplacementHint() {
       weight="medium"
       color="record"
       numberOfLines={2}
-      maxFontSizeMultiplier={MAX_HINT_SCALE}
+      // At 360 points, the first word fills the space between Record and the position.
+      allowFontScaling={false}
     >
       {`Replaces\n${clipName}`}
     </Text>

@@ -82,5 +82,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   playbackControls: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  displays: { flex: 1, flexDirection: 'row', gap: 8 },
+  displays: { flex: 1, flexDirection: 'row', gap: 4 },
 }));

@@ -1,0 +1,23 @@
+import { buildClip, buildDocument } from '../../../test/builders';
+import { findClipToReplace } from './findClipToReplace';
+
+const clip = buildClip({ startBar: 2, lengthBars: 2 });
+const document = buildDocument({ clips: [clip], loopEnabled: true });
+
+it('finds the clip that covers the selected cell', () => {
+  const state = { document, armedTrackId: 'track-1', selectedBar: 3 };
+
+  expect(findClipToReplace(state, false)).toBe(clip);
+});
+
+it('finds nothing in an empty cell', () => {
+  const state = { document, armedTrackId: 'track-2', selectedBar: 3 };
+
+  expect(findClipToReplace(state, false)).toBeUndefined();
+});
+
+it('finds a clip anywhere in the loop during looped playback', () => {
+  const state = { document, armedTrackId: 'track-1', selectedBar: 8 };
+
+  expect(findClipToReplace(state, true)).toBe(clip);
+});
