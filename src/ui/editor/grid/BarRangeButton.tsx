@@ -11,12 +11,11 @@ import type { BarRange } from '../../../domain/types';
 import { PRESSED_OPACITY } from '../../theme/metrics';
 import { useEditorState } from '../useEditorSession';
 import { getBarAtOffset } from './geometry/dragTargets';
+import { isBeforeDeadline } from './gestures/deadline';
 import { useViewport } from './viewport/useViewport';
 
 /** A swipe starts within this time, so that its first cell does not flash. */
 export const PRESS_DELAY_MS = 80;
-/** A press this soon after the end of a gesture comes from the same touch. */
-const SAME_TOUCH_MS = 100;
 
 interface BarRangeButtonProps extends Omit<PressableProps, 'style' | 'onPress'> {
   range: BarRange;
@@ -27,7 +26,7 @@ interface BarRangeButtonProps extends Omit<PressableProps, 'style' | 'onPress'> 
 
 /** A cell, a clip or a part of the ruler. It is disabled, but not dimmed, during a take. */
 export function BarRangeButton({ range, onPress, style, ...pressableProps }: BarRangeButtonProps) {
-  const { barWidth, gestureEndTimeMs } = useViewport();
+  const { barWidth, pressBlockDeadlineMs } = useViewport();
   const isTakeActive = useEditorState((state) => state.isTakeActive);
   const touchedBarRef = useRef<number>(null);
 
@@ -38,7 +37,7 @@ export function BarRangeButton({ range, onPress, style, ...pressableProps }: Bar
   function handlePress() {
     const barPosition = touchedBarRef.current || (range.startBar + range.endBar) / 2;
     touchedBarRef.current = null;
-    if (Date.now() - gestureEndTimeMs.get() > SAME_TOUCH_MS) onPress(barPosition);
+    if (!isBeforeDeadline(pressBlockDeadlineMs)) onPress(barPosition);
   }
 
   return (

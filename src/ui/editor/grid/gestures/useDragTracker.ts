@@ -4,12 +4,10 @@ import { convertToGridPoint, type GridPoint } from '../geometry/dragTargets';
 import { useViewport } from '../viewport/useViewport';
 import type { DragPointer } from './useEdgeScroll';
 
-const IDLE_POINTER: DragPointer = { startX: 0, startY: 0, x: 0, y: 0 };
-
 /** Converts a finger's position to bars and tracks. Every returned function is a worklet. */
 export function useDragTracker(rowHeight: number, canMoveVertically: boolean) {
   const { scrollX, scrollY, barWidth } = useViewport();
-  const pointer = useSharedValue(IDLE_POINTER);
+  const pointer = useSharedValue<DragPointer>({ startX: 0, startY: 0, x: 0, y: 0 });
   const origin = useSharedValue({ absoluteX: 0, absoluteY: 0, bar: 0, track: 0 });
 
   const getPoint = (): GridPoint => {
@@ -43,10 +41,5 @@ export function useDragTracker(rowHeight: number, canMoveVertically: boolean) {
     return { bar: point.bar - origin.get().bar, track: point.track - origin.get().track };
   };
 
-  const stopTracking = () => {
-    'worklet';
-    pointer.set(IDLE_POINTER);
-  };
-
-  return { pointer, startTracking, movePointer, getDelta, stopTracking };
+  return { pointer, startTracking, movePointer, getDelta };
 }

@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
-import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { clampNumber } from '../../../../domain/clamp';
 import { getMaxScrollX, getMaxScrollY, type GridLayout } from '../geometry/gridLayout';
 import { getEdgeScrollVelocity } from '../geometry/scrollPhysics';
+import { useFrameLoop } from '../viewport/useFrameLoop';
 import { useViewport } from '../viewport/useViewport';
 
 /** A drag that is released at the edge sooner than this does not scroll. */
@@ -19,21 +19,21 @@ export interface DragPointer {
 interface EdgeScrollOptions {
   layout: GridLayout;
   pointer: SharedValue<DragPointer>;
-  isActive: boolean;
+  isDragging: SharedValue<boolean>;
   /** A worklet, called after each step. */
   onScroll: () => void;
 }
 
 /** Scrolls the grid while a drag rests near an edge of the viewport. */
-export function useEdgeScroll({ layout, pointer, isActive, onScroll }: EdgeScrollOptions): void {
+export function useEdgeScroll({ layout, pointer, isDragging, onScroll }: EdgeScrollOptions): void {
   const { scrollX, scrollY, barWidth } = useViewport();
   const timeAtEdgeMs = useSharedValue(0);
 
-  const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
+  useFrameLoop(isDragging, (elapsedMs) => {
+    'worklet';
     const { startX, startY, x, y } = pointer.get();
     const velocityX = getEdgeScrollVelocity(startX, x, layout.viewportWidth);
     const velocityY = getEdgeScrollVelocity(startY, y, layout.viewportHeight);
-    const elapsedMs = timeSincePreviousFrame ?? 0;
     timeAtEdgeMs.set(velocityX === 0 && velocityY === 0 ? 0 : timeAtEdgeMs.get() + elapsedMs);
     if (timeAtEdgeMs.get() < SCROLL_DELAY_MS) return;
 
@@ -42,10 +42,12 @@ export function useEdgeScroll({ layout, pointer, isActive, onScroll }: EdgeScrol
     scrollX.set(clampNumber(nextScrollX, 0, getMaxScrollX(layout, barWidth.get())));
     scrollY.set(clampNumber(nextScrollY, 0, getMaxScrollY(layout)));
     onScroll();
-  }, false);
+  });
 
-  useEffect(() => {
-    timeAtEdgeMs.set(0);
-    frameCallback.setActive(isActive);
-  }, [frameCallback, isActive, timeAtEdgeMs]);
+  useAnimatedReaction(
+    () => isDragging.get(),
+    (isStarted) => {
+      if (!isStarted) timeAtEdgeMs.set(0);
+    },
+  );
 }

@@ -4,18 +4,19 @@ import { getMaxScrollX, getMaxScrollY, type GridLayout } from '../geometry/gridL
 import { applyOverscrollFriction } from '../geometry/scrollPhysics';
 import { constrainScroll, startFling } from '../viewport/scrollAnimations';
 import { useViewport } from '../viewport/useViewport';
+import { isBeforeDeadline, SAME_TOUCH_MS, setDeadline } from './deadline';
 
 const ACTIVE_OFFSET: [number, number] = [-10, 10];
 
 /** Scrolls one axis with momentum and bounce. A touch stops a fling and presses nothing. */
 export function useScrollGesture(axis: 'x' | 'y', layout: GridLayout): PanGesture {
-  const { scrollX, scrollY, barWidth, isPinching, isFollowingPlayhead, gestureEndTimeMs } =
+  const { scrollX, scrollY, barWidth, isPinching, isFollowingPlayhead, pressBlockDeadlineMs } =
     useViewport();
   const isHorizontal = axis === 'x';
   const offset = isHorizontal ? scrollX : scrollY;
   /** Null unless this gesture controls the offset. */
   const startOffset = useSharedValue<number | null>(null);
-  const flingEndTimeMs = useSharedValue(0);
+  const flingDeadlineMs = useSharedValue(0);
   const hasStoppedFling = useSharedValue(false);
 
   const getMaxOffset = () => {
@@ -27,8 +28,8 @@ export function useScrollGesture(axis: 'x' | 'y', layout: GridLayout): PanGestur
     .maxPointers(1)
     .enableTrackpadTwoFingerGesture(true)
     .onBegin(() => {
-      hasStoppedFling.set(Date.now() < flingEndTimeMs.get());
-      flingEndTimeMs.set(0);
+      hasStoppedFling.set(isBeforeDeadline(flingDeadlineMs));
+      flingDeadlineMs.set(0);
       if (hasStoppedFling.get()) cancelAnimation(offset);
     })
     .onStart(() => {
@@ -47,10 +48,10 @@ export function useScrollGesture(axis: 'x' | 'y', layout: GridLayout): PanGestur
       startOffset.set(null);
       if (!hasScrolled && !hasStoppedFling.get()) return;
 
-      gestureEndTimeMs.set(Date.now());
+      setDeadline(pressBlockDeadlineMs, SAME_TOUCH_MS);
       if (hasScrolled && isReleased) {
         const velocity = isHorizontal ? -velocityX : -velocityY;
-        flingEndTimeMs.set(Date.now() + startFling(offset, velocity, getMaxOffset()));
+        setDeadline(flingDeadlineMs, startFling(offset, velocity, getMaxOffset()));
       } else {
         constrainScroll(offset, getMaxOffset());
       }

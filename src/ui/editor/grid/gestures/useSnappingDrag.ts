@@ -11,6 +11,7 @@ import type { GridPoint } from '../geometry/dragTargets';
 import { getMaxScrollX, type GridLayout } from '../geometry/gridLayout';
 import { constrainScroll } from '../viewport/scrollAnimations';
 import { useViewport } from '../viewport/useViewport';
+import { SAME_TOUCH_MS, setDeadline } from './deadline';
 import { useDragTracker } from './useDragTracker';
 import { useEdgeScroll } from './useEdgeScroll';
 
@@ -44,15 +45,16 @@ export function useSnappingDrag<Source, Target extends object>(
   options: SnappingDragOptions<Source, Target>,
 ): SnappingDrag<Target> {
   const { layout, scrollableBarCount, canMoveVertically, findSource, getTarget } = options;
-  const { scrollX, barWidth, isFollowingPlayhead, gestureEndTimeMs } = useViewport();
+  const { scrollX, barWidth, isFollowingPlayhead, pressBlockDeadlineMs } = useViewport();
   const playHapticEffect = useHaptics();
   const isTakeActive = useEditorState((state) => state.isTakeActive);
   const tracker = useDragTracker(layout.rowHeight, canMoveVertically);
+  const isDragging = useSharedValue(false);
   const source = useSharedValue<Source | null>(null);
   const latestTarget = useSharedValue<Target | null>(null);
   const delta = useSharedValue<GridPoint>({ bar: 0, track: 0 });
   const [target, setTarget] = useState<Target | null>(null);
-  const isActive = target !== null;
+  const hasTarget = target !== null;
 
   function showTarget(nextTarget: Target, hapticEffect: HapticEffect) {
     setTarget(nextTarget);
@@ -79,7 +81,6 @@ export function useSnappingDrag<Source, Target extends object>(
 
   const handleMove = ({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }) => {
     'worklet';
-    isFollowingPlayhead.set(false);
     tracker.movePointer(absoluteX, absoluteY);
     updateTarget();
   };
@@ -88,24 +89,28 @@ export function useSnappingDrag<Source, Target extends object>(
     .enabled(!isTakeActive)
     .maxPointers(1)
     .onTouchesDown(({ numberOfTouches, changedTouches }, stateManager) => {
-      if (latestTarget.get() !== null) return;
+      if (isDragging.get()) return;
       const point = tracker.startTracking(changedTouches[0]);
       source.set(numberOfTouches === 1 ? findSource(point, barWidth.get()) : null);
       if (source.get() === null) stateManager.fail();
     })
-    .onStart(handleMove)
+    .onStart((event) => {
+      isDragging.set(true);
+      isFollowingPlayhead.set(false);
+      handleMove(event);
+    })
     .onUpdate(handleMove)
     .onEnd((_event, isReleased) => {
       scheduleOnRN(finishDrag, isReleased ? latestTarget.get() : null);
       latestTarget.set(null);
-      tracker.stopTracking();
-      gestureEndTimeMs.set(Date.now());
+      isDragging.set(false);
+      setDeadline(pressBlockDeadlineMs, SAME_TOUCH_MS);
     });
 
   useEdgeScroll({
     layout: { ...layout, barCount: scrollableBarCount },
     pointer: tracker.pointer,
-    isActive,
+    isDragging,
     onScroll: updateTarget,
   });
 
@@ -114,8 +119,8 @@ export function useSnappingDrag<Source, Target extends object>(
     constrainScroll(scrollX, getMaxScrollX(layout, barWidth.get())),
   );
   useEffect(() => {
-    if (!isActive) constrainScrollX();
-  }, [isActive]);
+    if (!hasTarget) constrainScrollX();
+  }, [hasTarget]);
 
   return { gesture, target, delta };
 }

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { useFrameCallback, useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { useEditorSession } from '../../useEditorSession';
 import { smoothPlayhead } from '../geometry/smoothPlayhead';
+import { useFrameLoop } from './useFrameLoop';
 import { useViewport } from './useViewport';
 
 /** Drives the viewport's `playheadBar` from the transport, without a render. */
@@ -9,20 +10,21 @@ export function usePlayheadPosition(): void {
   const { transport } = useEditorSession();
   const { playheadBar } = useViewport();
   const reportedBar = useSharedValue(0);
+  const isRunning = useSharedValue(false);
 
-  const smoothing = useFrameCallback(({ timeSincePreviousFrame }) => {
-    const elapsedMs = timeSincePreviousFrame ?? 0;
+  useFrameLoop(isRunning, (elapsedMs) => {
+    'worklet';
     playheadBar.set(smoothPlayhead(playheadBar.get(), reportedBar.get(), elapsedMs));
-  }, false);
+  });
 
   useEffect(
     () =>
       transport.store.subscribe((state, previousState) => {
-        const isRunning = state.status !== 'stopped';
+        const isStopped = state.status === 'stopped';
         reportedBar.set(state.playheadBar);
-        if (!isRunning || previousState.status === 'starting') playheadBar.set(state.playheadBar);
-        if (smoothing.isActive !== isRunning) smoothing.setActive(isRunning);
+        if (isStopped || previousState.status === 'starting') playheadBar.set(state.playheadBar);
+        if (state.status !== previousState.status) isRunning.set(!isStopped);
       }),
-    [playheadBar, reportedBar, smoothing, transport],
+    [isRunning, playheadBar, reportedBar, transport],
   );
 }

@@ -14,8 +14,8 @@ export interface Viewport {
   playheadBar: SharedValue<number>;
   isPinching: SharedValue<boolean>;
   isFollowingPlayhead: SharedValue<boolean>;
-  /** The `Date.now()` at the end of the latest touch that scrolled, dragged or stopped a fling. */
-  gestureEndTimeMs: SharedValue<number>;
+  /** Keeps a touch that scrolled, dragged or stopped a fling from also pressing a cell. */
+  pressBlockDeadlineMs: SharedValue<number>;
 }
 
 export const [ViewportProvider, useViewport] = createRequiredContext<Viewport>('ViewportProvider');
@@ -29,7 +29,7 @@ export function useViewportValues(initialBarWidth: number): Viewport {
     playheadBar: useSharedValue(0),
     isPinching: useSharedValue(false),
     isFollowingPlayhead: useSharedValue(false),
-    gestureEndTimeMs: useSharedValue(0),
+    pressBlockDeadlineMs: useSharedValue(0),
   });
   return viewport;
 }
