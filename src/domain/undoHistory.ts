@@ -71,12 +71,14 @@ function correctSteps(
   const correctedSteps: UndoStep[] = [];
   let restoredDocument = document;
   for (const step of [...steps].reverse()) {
-    const previousClips = restoredDocument.clips;
     restoredDocument = applyPatches(restoredDocument, step.patches);
-    const correctedClips = produce(restoredDocument, correctDraft).clips;
-    const clipPatches = Object.values(restoredDocument.clips)
-      .filter((clip) => clip !== previousClips[clip.id])
-      .map(({ id }): Patch => ({ op: 'replace', path: ['clips', id], value: correctedClips[id] }));
+    // Correcting every clip for every step would block input in a large project.
+    const clipIds = step.patches.flatMap(({ path }) => (path[0] === 'clips' ? [path[1]] : []));
+    const restoredClips = [...new Set(clipIds)].flatMap((id) => restoredDocument.clips[id] ?? []);
+    const clips = Object.fromEntries(restoredClips.map((clip) => [clip.id, clip]));
+    const clipPatches = Object.values(produce({ ...restoredDocument, clips }, correctDraft).clips)
+      .filter((clip) => clip !== clips[clip.id])
+      .map((clip): Patch => ({ op: 'replace', path: ['clips', clip.id], value: clip }));
     correctedSteps.unshift({ ...step, patches: [...step.patches, ...clipPatches] });
   }
   return correctedSteps;

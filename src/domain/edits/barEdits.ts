@@ -1,3 +1,4 @@
+import { freeze } from 'immer';
 import { getClipEndBar } from '../clip';
 import { countUsedBars, isClipInRange, listClips } from '../document';
 import { MAX_BAR_COUNT } from '../limits';
@@ -15,7 +16,8 @@ function splitClipsAtBar(draft: ProjectDocument, barIndex: number, createId: Cre
 function shiftClipsFromBar(draft: ProjectDocument, barIndex: number, shiftBars: number): void {
   for (const clip of listClips(draft)) {
     if (clip.startBar >= barIndex) {
-      draft.clips[clip.id] = { ...clip, startBar: clip.startBar + shiftBars };
+      // Unless a clip is frozen, Immer copies it in every later call of listClips.
+      draft.clips[clip.id] = freeze({ ...clip, startBar: clip.startBar + shiftBars });
     }
   }
 }
