@@ -8,7 +8,8 @@ import { openAudioFileWriter } from '../../storage/audioFileWriter';
 import { assertFreeSpace } from '../freeSpace';
 import { createProgressReporter, type TaskControl } from '../longTask';
 
-const BLOCK_FRAME_COUNT = 16_384;
+/** Short enough that resampling one block of a 384 kHz file does not delay input on Hermes. */
+const BLOCK_FRAME_COUNT = 4096;
 
 /** Stores `audio` as mono at the target's sample rate. A rejection can leave a partial file. */
 export async function writeDecodedAudio(
