@@ -4,7 +4,7 @@ import type { Peaks } from '../domain/types';
 /** Three decimal places keep the stored JSON small. */
 const PEAK_RESOLUTION = 1000;
 
-export interface PeakAccumulator {
+interface PeakAccumulator {
   /** Grows in place. The last value covers the samples received so far for its interval. */
   peaks: Peaks;
   addSamples(samples: Float32Array | Int16Array): void;

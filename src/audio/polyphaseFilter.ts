@@ -8,7 +8,7 @@ const KAISER_BETA = 7.3;
 const MAX_PHASE_COUNT = 320;
 
 /** A Kaiser-windowed sinc low-pass filter, sampled at evenly spaced fractions of an input frame. */
-export interface PolyphaseFilter {
+interface PolyphaseFilter {
   tapCount: number;
   phaseCount: number;
   /**
