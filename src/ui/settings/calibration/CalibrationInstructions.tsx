@@ -15,7 +15,7 @@ import { useOutputRoute } from '../useOutputRoute';
 const INSTRUCTIONS: Record<OutputRoute, { icon: IconComponent; steps: string[] }> = {
   speaker: {
     icon: Volume2,
-    steps: ['Put the phone down somewhere quiet.', 'Turn the volume up.'],
+    steps: ['Put the phone somewhere quiet.', 'Turn the volume up.'],
   },
   wired: {
     icon: Headphones,

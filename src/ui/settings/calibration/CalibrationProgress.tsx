@@ -15,7 +15,7 @@ export function CalibrationProgress({ progress, onCancel }: CalibrationProgressP
       icon={Mic}
       tone="accent"
       title="Listening…"
-      message="Keep still and stay quiet until the last click."
+      message="Stay quiet until the last click."
       actions={<Button variant="secondary" label="Cancel" onPress={onCancel} />}
     >
       <ClickDots filledCount={countPlayedClicks(progress)} color="accentText" verb="played" />
