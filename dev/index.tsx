@@ -10,6 +10,12 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
 
+// A browser scrolls a clipped view to show a focused child, which a phone never does. That would
+// separate the grid's headers from its lanes.
+const styleSheet = new CSSStyleSheet();
+styleSheet.replaceSync('[data-testid="grid"] > div { overflow: clip; }');
+document.adoptedStyleSheets.push(styleSheet);
+
 const services = createPreviewServices();
 
 function Preview() {
