@@ -23,6 +23,8 @@ interface SheetProps extends SheetContentProps {
   overlay: OverlayController;
   /** When false, the backdrop, Back and a downward swipe do not close the sheet. */
   isDismissible?: boolean;
+  /** When false, a tap on the backdrop does not close the sheet. */
+  canCloseFromBackdrop?: boolean;
   /** When false, only the handle drags the sheet, which leaves all other gestures to the content. */
   isContentPanningEnabled?: boolean;
 }
@@ -30,6 +32,7 @@ interface SheetProps extends SheetContentProps {
 export function Sheet({
   overlay,
   isDismissible = true,
+  canCloseFromBackdrop = isDismissible,
   isContentPanningEnabled = true,
   ...contentProps
 }: SheetProps) {
@@ -61,7 +64,7 @@ export function Sheet({
         <Pressable
           role="button"
           aria-label="Close sheet"
-          disabled={!isDismissible}
+          disabled={!canCloseFromBackdrop}
           onPress={overlay.close}
           style={styles.backdrop}
         />
