@@ -1,4 +1,4 @@
-import { createProjectFilter, findMatchingNotesLine, parseSearchTerms } from './projectSearch';
+import { createProjectFilter, findNotesExcerpt, parseSearchTerms } from './projectSearch';
 
 const CHORUS = { name: 'Kitchen chorus', notes: 'Capo 2, F#m\n  The kitchen kettle sings\nHome' };
 
@@ -48,9 +48,13 @@ it('keeps every project for a blank query', () => {
 });
 
 it('returns the line of the notes that matches', () => {
-  expect(findMatchingNotesLine(CHORUS, ['kettle'])).toBe('The kitchen kettle sings');
+  expect(findNotesExcerpt(CHORUS, ['kettle'])).toBe('The kitchen kettle sings');
 });
 
-it('returns no line when the name has every term', () => {
-  expect(findMatchingNotesLine(CHORUS, ['kitchen'])).toBeUndefined();
+it('starts an excerpt two words before the match', () => {
+  expect(findNotesExcerpt(CHORUS, ['sings'])).toBe('…kitchen kettle sings');
+});
+
+it('returns no excerpt when the name has every term', () => {
+  expect(findNotesExcerpt(CHORUS, ['kitchen'])).toBeNull();
 });

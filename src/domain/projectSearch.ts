@@ -6,6 +6,8 @@ type SearchableProject = Pick<ProjectSummary, 'name' | 'notes'>;
 /** Ignored, because the iOS keyboard types the curly forms and people omit apostrophes. */
 const QUOTE_PATTERN = /['‘’ʼ`´"“”„]/g;
 const DASH_PATTERN = /[‐‑–—]/g;
+/** A row shows only the first few words of an excerpt. */
+const LEADING_WORD_COUNT = 2;
 
 /** NFKD separates accents, and `deburr` removes them and folds letters such as ø, ß and ł. */
 function foldText(text: string): string {
@@ -32,10 +34,14 @@ export function createProjectFilter() {
     projects.filter((project) => terms.every((term) => getFoldedText(project).includes(term)));
 }
 
-/** Returns the first line of the notes with a term that the name lacks. */
-export function findMatchingNotesLine(project: SearchableProject, terms: string[]) {
+/** Returns the first line of the notes with a term that the name lacks, starting near that term. */
+export function findNotesExcerpt(project: SearchableProject, terms: string[]): string | null {
   const notesTerms = terms.filter((term) => !foldText(project.name).includes(term));
-  if (notesTerms.length === 0) return undefined;
-  const hasTerm = (line: string) => notesTerms.some((term) => foldText(line).includes(term));
-  return project.notes.split('\n').find(hasTerm)?.trim();
+  const hasTerm = (text: string) => notesTerms.some((term) => foldText(text).includes(term));
+  const line = project.notes.split('\n').find(hasTerm);
+  if (!line) return null;
+
+  const words = line.trim().split(/\s+/);
+  const startIndex = words.findIndex(hasTerm) - LEADING_WORD_COUNT;
+  return startIndex > 0 ? `…${words.slice(startIndex).join(' ')}` : words.join(' ');
 }

@@ -2,7 +2,7 @@ import { clampNumber } from './clamp';
 import type { BarRange } from './types';
 
 export const MAX_THUMBNAIL_ROW_COUNT = 4;
-const MIN_COLUMN_COUNT = 8;
+const MIN_COLUMN_COUNT = 4;
 const MAX_COLUMN_COUNT = 16;
 
 export interface ThumbnailClip extends BarRange {
@@ -22,8 +22,8 @@ export interface Thumbnail {
 }
 
 /**
- * `sortedClips` are in the order of their tracks and then of `startBar`. Clips that share a column
- * merge, so a row has at most `MAX_COLUMN_COUNT` blocks.
+ * `sortedClips` are in the order of their tracks and then of `startBar`. Clips too close to draw
+ * apart merge, so a row has at most `MAX_COLUMN_COUNT` blocks.
  */
 export function buildThumbnail(sortedClips: ThumbnailClip[]): Thumbnail {
   const usedBarCount = Math.max(0, ...sortedClips.map((clip) => clip.endBar));
@@ -38,8 +38,14 @@ export function buildThumbnail(sortedClips: ThumbnailClip[]): Thumbnail {
     const startColumn = Math.floor(startBar / barsPerColumn);
     const endColumn = Math.ceil(endBar / barsPerColumn);
     const lastBlock = row.blocks.at(-1);
-    if (lastBlock && startColumn < lastBlock.endColumn) lastBlock.endColumn = endColumn;
-    else row.blocks.push({ startColumn, endColumn });
+    const isOverlapping = startColumn < (lastBlock?.endColumn ?? 0);
+    const isAdjacent = startColumn === lastBlock?.endColumn;
+    const isShorterThanColumn = endBar - startBar < barsPerColumn;
+    if (lastBlock && (isOverlapping || (isAdjacent && isShorterThanColumn))) {
+      lastBlock.endColumn = endColumn;
+    } else {
+      row.blocks.push({ startColumn, endColumn });
+    }
   }
   return { columnCount, rows: [...rowsByTrackId.values()] };
 }

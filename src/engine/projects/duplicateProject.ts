@@ -68,7 +68,9 @@ export async function duplicateProject(
         copyPeaks(transaction, original.id, copy.id);
     });
   } catch (error) {
-    await services.fileStore.deleteDirectory(getProjectDirectoryPath(project.id));
+    // If this fails too, the files have no rows, so they count as unused audio.
+    const directoryPath = getProjectDirectoryPath(project.id);
+    await Promise.allSettled([services.fileStore.deleteDirectory(directoryPath)]);
     throw error;
   }
   return project;

@@ -9,7 +9,7 @@ export interface ProjectList {
   getProjects(): ProjectSummary[];
   /** Returns the unsubscribe function. */
   subscribe(listener: () => void): () => void;
-  /** Called by `runProjectTransaction`. */
+  /** Reports that these projects were added, edited or deleted. See `runProjectTransaction`. */
   invalidateProjects(projectIds: string[]): void;
 }
 

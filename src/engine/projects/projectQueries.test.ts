@@ -22,7 +22,7 @@ it('draws a short project at one column per bar, with adjacent clips apart', asy
     { startColumn: 0, endColumn: 2 },
     { startColumn: 2, endColumn: 3 },
   ];
-  expect(thumbnail).toMatchObject({ columnCount: 8, rows: [{ blocks }] });
+  expect(thumbnail).toMatchObject({ columnCount: 4, rows: [{ blocks }] });
 });
 
 it('shows the first four tracks that have clips, in their order', async () => {
@@ -39,7 +39,7 @@ it('keeps a one-bar clip visible at bar 256', async () => {
   expect(rows[0].blocks).toEqual([{ startColumn: 15, endColumn: 16 }]);
 });
 
-it('draws at most 64 blocks for 2,000 clips on 32 tracks', async () => {
+it('merges 2,000 short clips on 32 tracks into four blocks', async () => {
   const clips = Array.from({ length: 2000 }, (_, index) => ({
     trackId: `track-${(index % 32) + 1}`,
     startBar: 4 * Math.floor(index / 32),
@@ -47,5 +47,7 @@ it('draws at most 64 blocks for 2,000 clips on 32 tracks', async () => {
 
   const { rows } = await loadTestThumbnail(clips);
 
-  expect(rows.flatMap((row) => row.blocks).length).toBeLessThanOrEqual(64);
+  expect(rows.flatMap((row) => row.blocks)).toEqual(
+    Array(4).fill({ startColumn: 0, endColumn: 16 }),
+  );
 });

@@ -2,10 +2,7 @@ import type { Database } from '../../services/database';
 import { runTransaction } from '../../storage/database';
 import type { EngineContext } from '../context';
 
-/**
- * Every write that adds, edits or deletes projects goes through this function, which keeps the
- * project list current. It fails as `runTransaction` does.
- */
+/** `runTransaction` for a write that adds, edits or deletes projects. It keeps their list current. */
 export function runProjectTransaction(
   { database, projectList }: EngineContext,
   projectIds: string[],

@@ -16,7 +16,7 @@ const Tab = createBottomTabNavigator<{ Projects: undefined; Settings: undefined 
 function createTabOptions(label: string, Icon: IconComponent) {
   return {
     tabBarAccessibilityLabel: label,
-    tabBarIcon: ({ color }: { color: string }) => <Icon size={24} color={color} />,
+    tabBarIcon: ({ color }: { color: string }) => <Icon size={22} color={color} />,
   };
 }
 
@@ -29,10 +29,12 @@ export function TabNavigator() {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
+        // The bar has a fixed height, as the system's tab bars do.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: typography.tiny,
-        tabBarStyle: { height },
+        tabBarStyle: { height, paddingTop: 2 },
       }}
     >
       <Tab.Screen

@@ -46,7 +46,8 @@ function RecordDot() {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, padding: 16, paddingTop: 12 },
-  newProject: { flexGrow: 3 },
+  // The main action takes most of the spare width. With large text, each fills its own line.
+  newProject: { flexGrow: 10 },
   recordNow: { flexGrow: 1 },
   recordDot: { width: 16, height: 16, borderRadius: 8, backgroundColor: colors.record },
 }));

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { FlatList } from 'react-native';
-import { findMatchingNotesLine } from '../../domain/projectSearch';
+import { findNotesExcerpt } from '../../domain/projectSearch';
 import type { ProjectSummary } from '../../domain/types';
 import { formatRelativeDate } from '../format/formatRelativeDate';
 import { ProjectRow } from './ProjectRow';
@@ -28,10 +28,8 @@ export function ProjectRows({ projects, searchTerms, onOpen, onShowActions }: Pr
   }, [firstProjectId, searchTerms]);
 
   function getCaption(project: ProjectSummary): string {
-    const notesLine = findMatchingNotesLine(project, searchTerms);
-    return notesLine
-      ? `“${notesLine}”`
-      : formatRelativeDate(new Date(project.updatedAt), currentDate);
+    const excerpt = findNotesExcerpt(project, searchTerms);
+    return excerpt ? `“${excerpt}”` : formatRelativeDate(new Date(project.updatedAt), currentDate);
   }
 
   return (

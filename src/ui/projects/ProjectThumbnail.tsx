@@ -4,7 +4,7 @@ import { radii } from '../theme/metrics';
 import { darkTheme, trackColors } from '../theme/theme';
 
 const ROW_WIDTH = 48;
-const BLOCK_GAP = 1.5;
+const BLOCK_GAP = 1;
 const EMPTY_CELLS = [0, 1, 2, 3].map((column) => ({ startColumn: column, endColumn: column + 1 }));
 
 /** A project without clips shows one row of empty cells. */
@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     backgroundColor: darkTheme.colors.background,
   },
   row: { width: ROW_WIDTH, height: 9 },
-  block: { position: 'absolute', height: '100%', borderRadius: 3 },
+  block: { position: 'absolute', height: '100%', borderRadius: 2.5 },
 });

@@ -33,7 +33,7 @@ export function SearchableProjects({ projects, ...rowProps }: SearchableProjects
         <StatusView
           icon={Search}
           title="No results"
-          message="No project has that in its name or notes. Try another word."
+          message={"Try another word from a\nproject's name or notes."}
         />
       )}
     </>

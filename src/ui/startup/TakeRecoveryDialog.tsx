@@ -31,9 +31,8 @@ export function TakeRecoveryDialog() {
       title={hasFailure ? 'Unfinished take' : 'Take recovered'}
       footer={<Button label="OK" onPress={overlay.close} />}
     >
-      <Text color="textMuted">
-        The app closed before your take was saved. {takeRecoveries.map(describeRecovery).join(' ')}
-      </Text>
+      <Text color="textMuted">The app closed before your take was saved.</Text>
+      <Text>{takeRecoveries.map(describeRecovery).join('\n')}</Text>
     </Dialog>
   );
 }
