@@ -16,6 +16,15 @@ const styleSheet = new CSSStyleSheet();
 styleSheet.replaceSync('[data-testid="grid"] > div { overflow: clip; }');
 document.adoptedStyleSheets.push(styleSheet);
 
+// A browser follows a touch of up to a second with a click, which would hit the backdrop of the
+// sheet that a long press has just opened.
+const LONG_PRESS_MS = 500;
+let touchStartMs = 0;
+document.addEventListener('touchstart', (event) => (touchStartMs = event.timeStamp));
+document.addEventListener('touchend', (event) => {
+  if (event.cancelable && event.timeStamp - touchStartMs >= LONG_PRESS_MS) event.preventDefault();
+});
+
 const services = createPreviewServices();
 
 function Preview() {
