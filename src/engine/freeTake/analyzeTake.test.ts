@@ -11,17 +11,17 @@ async function analyzeSamples(samples: Float32Array, control?: TaskControl) {
   return analyzeTake(engine, audioFile, editor.getPeaks(audioFile.id), control);
 }
 
-it('finds the tempo and the downbeat of a stored drum pattern', async () => {
+it('finds the tempo and the downbeat of a drum pattern that starts after 31 s', async () => {
   const samples = synthesizeDrumPattern({
     bpm: 96,
     sampleRate: 48_000,
     barCount: 3,
-    leadInSeconds: 1,
+    leadInSeconds: 31,
   });
 
   const { bpm, downbeatFrame } = await analyzeSamples(samples);
 
-  expect([bpm, downbeatFrame / 48_000]).toEqual([expect.closeTo(96, 0), expect.closeTo(1, 2)]);
+  expect([bpm, downbeatFrame / 48_000]).toEqual([expect.closeTo(96, 0), expect.closeTo(31, 2)]);
 });
 
 it('puts the downbeat where the sound starts when there is no pulse', async () => {

@@ -1,7 +1,8 @@
 import { estimateTempoInSteps, MAX_TEMPO_ANALYSIS_SECONDS } from '../../audio/estimateTempo';
 import { findSoundStartFrame } from '../../audio/soundStart';
+import { clampNumber } from '../../domain/clamp';
 import type { TakeTempo } from '../../domain/edits/takeTempoEdits';
-import type { AudioFile, Peaks } from '../../domain/types';
+import type { AudioFile, FrameRange, Peaks } from '../../domain/types';
 import type { FileStore } from '../../services/fileStore';
 import { readAudioSamples } from '../../storage/audioFileReader';
 import type { EngineContext } from '../context';
@@ -12,6 +13,7 @@ import {
   type TaskControl,
 } from '../longTask';
 
+const LEAD_IN_SECONDS = 1;
 const BLOCK_FRAME_COUNT = 32_768;
 /** The share of the progress that reading the file takes. */
 const READ_PROGRESS = 0.15;
@@ -21,17 +23,30 @@ export interface TakeAnalysis extends Omit<TakeTempo, 'bpm'> {
   bpm: number | null;
 }
 
-async function readExcerpt(
+/** The audio that the estimate uses. It starts just before the sound, which may come late. */
+function getExcerptRange(audioFile: AudioFile, soundStartFrame: number): FrameRange {
+  const { sampleRate, contentEndFrame } = audioFile;
+  const startFrame = clampNumber(
+    soundStartFrame - LEAD_IN_SECONDS * sampleRate,
+    0,
+    contentEndFrame,
+  );
+  const endFrame = Math.min(startFrame + MAX_TEMPO_ANALYSIS_SECONDS * sampleRate, contentEndFrame);
+  return { startFrame, endFrame };
+}
+
+async function readSamplesInBlocks(
   fileStore: FileStore,
   audioFile: AudioFile,
+  range: FrameRange,
   reportProgress: ReportProgress,
 ): Promise<Float32Array> {
-  const maxFrameCount = MAX_TEMPO_ANALYSIS_SECONDS * audioFile.sampleRate;
-  const samples = new Float32Array(Math.min(audioFile.contentEndFrame, maxFrameCount));
-  for (let startFrame = 0; startFrame < samples.length; startFrame += BLOCK_FRAME_COUNT) {
-    const endFrame = Math.min(startFrame + BLOCK_FRAME_COUNT, samples.length);
-    samples.set(await readAudioSamples(fileStore, audioFile, { startFrame, endFrame }), startFrame);
-    await reportProgress(endFrame / samples.length);
+  const samples = new Float32Array(range.endFrame - range.startFrame);
+  for (let index = 0; index < samples.length; index += BLOCK_FRAME_COUNT) {
+    const startFrame = range.startFrame + index;
+    const endFrame = Math.min(startFrame + BLOCK_FRAME_COUNT, range.endFrame);
+    await reportProgress(index / samples.length);
+    samples.set(await readAudioSamples(fileStore, audioFile, { startFrame, endFrame }), index);
   }
   return samples;
 }
@@ -43,17 +58,19 @@ export async function analyzeTake(
   control?: TaskControl,
 ): Promise<TakeAnalysis> {
   const reportProgress = createProgressReporter(services.clock, control);
-  const samples = await readExcerpt(services.fileStore, audioFile, (progress) =>
+  const soundStartFrame = findSoundStartFrame(peaks, audioFile.sampleRate);
+  const range = getExcerptRange(audioFile, soundStartFrame);
+  const samples = await readSamplesInBlocks(services.fileStore, audioFile, range, (progress) =>
     reportProgress(progress * READ_PROGRESS),
   );
   const estimate = await runStepsWithProgress(
     estimateTempoInSteps(samples, audioFile.sampleRate),
     (progress) => reportProgress(READ_PROGRESS + progress * (1 - READ_PROGRESS)),
   );
-  const soundStartFrame = findSoundStartFrame(peaks, audioFile.sampleRate);
+  if (!estimate) return { bpm: null, downbeatFrame: soundStartFrame, soundStartFrame };
   return {
-    bpm: estimate?.bpm ?? null,
-    downbeatFrame: estimate?.downbeatFrame ?? soundStartFrame,
+    bpm: estimate.bpm,
+    downbeatFrame: range.startFrame + estimate.downbeatFrame,
     soundStartFrame,
   };
 }
