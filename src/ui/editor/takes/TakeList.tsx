@@ -1,4 +1,4 @@
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { getTakeRange, type TakeListItem } from '../../../domain/takeList';
 import type { AudioFile } from '../../../domain/types';
@@ -43,12 +43,8 @@ export function TakeList({ overlay, takes, onPlace }: TakeListProps) {
       initialNumToRender={Math.ceil(visibleRowCount)}
       maxToRenderPerBatch={4}
       windowSize={5}
-      style={{
-        height: visibleRowCount * TAKE_ROW_HEIGHT,
-        marginTop: -6,
-        marginHorizontal: -SHEET_PADDING_X,
-      }}
-      contentContainerStyle={{ paddingHorizontal: SHEET_PADDING_X }}
+      style={[styles.list, { height: visibleRowCount * TAKE_ROW_HEIGHT }]}
+      contentContainerStyle={styles.content}
       renderItem={({ item }) => (
         <TakeRow
           take={item}
@@ -60,3 +56,9 @@ export function TakeList({ overlay, takes, onPlace }: TakeListProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Puts the scroll indicator at the edge of the sheet.
+  list: { marginTop: -6, marginHorizontal: -SHEET_PADDING_X },
+  content: { paddingHorizontal: SHEET_PADDING_X },
+});

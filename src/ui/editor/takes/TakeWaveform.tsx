@@ -1,21 +1,29 @@
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { convertFrameToPeakIndex } from '../../../audio/peaks';
+import { clampNumber } from '../../../domain/clamp';
 import { getTakeRange, type TakeListItem } from '../../../domain/takeList';
 import { Waveform } from '../../components/Waveform';
 import { trackColors } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 import { useEditorSession } from '../useEditorSession';
 import { AuditionPlayhead } from '../waveformPanel/AuditionPlayhead';
+import { useNormalizationGain } from '../waveformPanel/useNormalizationGain';
 
-const WIDTH = 102;
+/** The width of a row's margins, buttons and labels. The waveform takes what is left. */
+const RESERVED_WIDTH = 284;
+const MIN_WIDTH = 48;
+const MAX_WIDTH = 120;
 const HEIGHT = 34;
 
 export function TakeWaveform({ take, isPlaying }: { take: TakeListItem; isPlaying: boolean }) {
   const { colors } = useTheme();
   const { editor } = useEditorSession();
+  const width = clampNumber(useSafeAreaFrame().width - RESERVED_WIDTH, MIN_WIDTH, MAX_WIDTH);
   const { audioFile, tracks } = take;
+  const gain = useNormalizationGain(audioFile.id);
   const { startFrame, endFrame } = getTakeRange(audioFile);
-  const viewport = { startFrame, framesPerPoint: (endFrame - startFrame) / WIDTH, width: WIDTH };
+  const viewport = { startFrame, framesPerPoint: (endFrame - startFrame) / width, width };
 
   return (
     <View>
@@ -24,7 +32,8 @@ export function TakeWaveform({ take, isPlaying }: { take: TakeListItem; isPlayin
         startPeakIndex={convertFrameToPeakIndex(startFrame, audioFile.sampleRate)}
         endPeakIndex={convertFrameToPeakIndex(endFrame, audioFile.sampleRate)}
         color={tracks.length > 0 ? trackColors[tracks[0].colorIndex] : colors.textMuted}
-        width={WIDTH}
+        gain={gain}
+        width={width}
         height={HEIGHT}
       />
       {isPlaying && <AuditionPlayhead viewport={viewport} color={colors.text} />}

@@ -41,7 +41,7 @@ export function TakesSheet({ onClose }: { onClose: () => void }) {
         <SheetMessage
           icon={AudioLines}
           title="No takes yet"
-          message="Record or import something. It stays here even if you replace or delete its clip."
+          message="Record or import something. It stays here even if you delete its clip."
         />
       </Sheet>
     );

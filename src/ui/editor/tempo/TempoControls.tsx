@@ -18,17 +18,11 @@ const SCALE_OPTIONS = [
 
 interface TempoControlsProps {
   tempoDraft: TempoDraft;
-  isTapSuggested: boolean;
   isPlaying: boolean;
   onPlayPress: () => void;
 }
 
-export function TempoControls({
-  tempoDraft,
-  isTapSuggested,
-  isPlaying,
-  onPlayPress,
-}: TempoControlsProps) {
+export function TempoControls({ tempoDraft, isPlaying, onPlayPress }: TempoControlsProps) {
   const { tempo, exactBpm, bpmText, bpmError, setBpm, setBpmText } = tempoDraft;
   const inputRef = useRef<TextInput>(null);
   const [isTyping, setIsTyping] = useState(false);
@@ -72,7 +66,7 @@ export function TempoControls({
         <TempoButton
           caption="Tap"
           label="Tap tempo"
-          isSuggested={isTapSuggested}
+          isSuggested={bpmText === ''}
           onPress={addTap}
         />
       </View>

@@ -8,7 +8,6 @@ import type { Clip, ProjectTiming } from '../../../domain/types';
 import { applyPlacement } from '../../../engine/editor/clipCommands';
 import type { TakeAnalysis } from '../../../engine/freeTake/analyzeTake';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Sheet } from '../../components/Sheet';
 import { useOverlay } from '../../components/useOverlay';
@@ -29,7 +28,7 @@ function getHeading(analysis: TakeAnalysis | null, tempo: TakeTempo | null, timi
       analysis.bpm === null ? 'No steady pulse found' : `Sounds like ${formatBpm(analysis.bpm)}`,
     subtitle: tempo
       ? `Drag the marker if bar ${countPickupBars(tempo, timing) + 1} starts somewhere else.`
-      : 'Play your take and tap along, or type the tempo.',
+      : 'Play it and tap along, or type the tempo.',
   };
 }
 
@@ -54,17 +53,18 @@ export function TempoSheet({ clip, onClose }: { clip: Clip; onClose: () => void 
       {...getHeading(analysis, tempo, document.project)}
       overlay={overlay}
       // The sheet cannot be opened again, so a stray tap must not close it.
-      isDismissible={false}
+      canCloseFromBackdrop={false}
       isContentPanningEnabled={false}
       footer={
-        <ButtonRow>
-          <Button label="Skip" variant="secondary" onPress={overlay.close} />
+        <View style={styles.buttonRow}>
+          <Button label="Skip" variant="secondary" onPress={overlay.close} style={styles.skip} />
           <Button
             label={tempo ? `Use ${formatBpm(tempo.bpm)}` : 'Use tempo'}
             isDisabled={!tempo}
             onPress={() => runAction(acceptTempo)}
+            style={styles.accept}
           />
-        </ButtonRow>
+        </View>
       }
     >
       <TempoPanel
@@ -79,7 +79,6 @@ export function TempoSheet({ clip, onClose }: { clip: Clip; onClose: () => void 
       {analysis ? (
         <TempoControls
           tempoDraft={tempoDraft}
-          isTapSuggested={analysis.bpm === null}
           isPlaying={playback.isPlaying}
           onPlayPress={playback.togglePlayback}
         />
@@ -93,5 +92,9 @@ export function TempoSheet({ clip, onClose }: { clip: Clip; onClose: () => void 
 }
 
 const styles = StyleSheet.create({
+  // Never wraps, because the Tap button must stay in place while the tempo's label changes.
+  buttonRow: { flexDirection: 'row', gap: 10 },
+  skip: { flex: 1 },
+  accept: { minWidth: '48.5%' },
   progress: { height: CONTROLS_HEIGHT, justifyContent: 'center' },
 });

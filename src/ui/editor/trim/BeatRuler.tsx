@@ -1,15 +1,21 @@
 import { StyleSheet, View } from 'react-native';
+import { getBeatPosition } from '../../../domain/marker';
 import { Text } from '../../components/Text';
 import { getStepBeats, listBeatLines, type BarGrid } from '../waveformPanel/beatLines';
-import type { Viewport } from '../waveformPanel/viewport';
+import { getVisibleRange, type Viewport } from '../waveformPanel/viewport';
 import { formatBeatLabel } from './formatTrim';
 
-const MIN_LABEL_SPACING = 32;
+const CHARACTER_WIDTH = 7;
+const MIN_LABEL_GAP = 8;
 const LABEL_WIDTH = 48;
 
 /** The pre-roll before the file's downbeat has no labels. */
 export function BeatRuler({ grid, viewport }: { grid: BarGrid; viewport: Viewport }) {
-  const lines = listBeatLines(grid, viewport, getStepBeats(grid, viewport, MIN_LABEL_SPACING));
+  const lastBeatIndex = Math.floor(getBeatPosition(getVisibleRange(viewport).endFrame, grid));
+  const longestLabel = formatBeatLabel(lastBeatIndex, grid.beatsPerBar);
+  const minSpacing = longestLabel.length * CHARACTER_WIDTH + MIN_LABEL_GAP;
+  const lines = listBeatLines(grid, viewport, getStepBeats(grid, viewport, minSpacing));
+
   return (
     <View aria-hidden style={styles.ruler}>
       {lines

@@ -52,6 +52,7 @@ export function TrimControls(props: TrimControlsProps) {
         options={SNAP_OPTIONS}
         value={snapMode}
         onValueChange={props.onSnapModeChange}
+        style={styles.snapControl}
       />
     </View>
   );
@@ -61,5 +62,6 @@ const styles = StyleSheet.create({
   // Holds a length on two lines, so that the sheet keeps its height during a drag.
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 58, marginVertical: -3 },
   length: { flex: 1, marginLeft: 12, marginRight: 4 },
+  snapControl: { width: '39%' },
   lengthText: { lineHeight: 20, letterSpacing: -0.3 },
 });

@@ -15,5 +15,7 @@ export function formatBarsAndBeats(beatCount: number, beatsPerBar: number): stri
   const remainingBeatCount = roundToTenth(roundedBeatCount - barCount * beatsPerBar);
   if (barCount === 0) return formatCount(remainingBeatCount, 'beat');
   if (remainingBeatCount === 0) return formatCount(barCount, 'bar');
-  return `${formatCount(barCount, 'bar')} ${formatCount(remainingBeatCount, 'beat')}`;
+  // With a no-break space, a long text wraps between the bars and the beats.
+  const beatsText = formatCount(remainingBeatCount, 'beat').replace(' ', '\u00a0');
+  return `${formatCount(barCount, 'bar')} ${beatsText}`;
 }

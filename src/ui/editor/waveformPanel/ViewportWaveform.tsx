@@ -3,6 +3,7 @@ import type { AudioFile } from '../../../domain/types';
 import { WAVEFORM_BAR_SPACING } from '../../components/buildWaveformPath';
 import { Waveform } from '../../components/Waveform';
 import { useDetailPeaks } from './useDetailPeaks';
+import { useNormalizationGain } from './useNormalizationGain';
 import { convertFrameToX, type Viewport } from './viewport';
 
 interface ViewportWaveformProps {
@@ -14,8 +15,14 @@ interface ViewportWaveformProps {
 }
 
 /** Draws only the visible part of the file, centered vertically in its parent. */
-export function ViewportWaveform({ audioFile, viewport, ...waveformProps }: ViewportWaveformProps) {
+export function ViewportWaveform({
+  audioFile,
+  viewport,
+  gain = 1,
+  ...waveformProps
+}: ViewportWaveformProps) {
   const detail = useDetailPeaks(audioFile, viewport);
+  const normalizationGain = useNormalizationGain(audioFile.id);
   // Starting on a multiple of the bar spacing keeps each bar's height while the view scrolls.
   const spacingFrames = WAVEFORM_BAR_SPACING * viewport.framesPerPoint;
   const startFrame = Math.floor(viewport.startFrame / spacingFrames) * spacingFrames;
@@ -29,6 +36,7 @@ export function ViewportWaveform({ audioFile, viewport, ...waveformProps }: View
         peaks={detail.peaks}
         startPeakIndex={(startFrame - detail.startFrame) / detail.framesPerPeak}
         endPeakIndex={(endFrame - detail.startFrame) / detail.framesPerPeak}
+        gain={gain * normalizationGain}
         width={width}
       />
     </View>

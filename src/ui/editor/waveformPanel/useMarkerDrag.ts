@@ -12,7 +12,9 @@ import {
 import { useHaptics } from '../useHaptics';
 import { convertXToFrame, type Viewport } from './viewport';
 
-const STEP_POINTS = 4;
+/** At 0, Android starts the drag on touch down, and a mere touch would snap the marker. */
+const MIN_DRAG_POINTS = 2;
+const ACCESSIBILITY_STEP_POINTS = 4;
 
 interface MarkerDragOptions {
   /** Identifies the gesture in tests. */
@@ -52,7 +54,7 @@ export function useMarkerDrag(options: MarkerDragOptions) {
     () =>
       Gesture.Pan()
         .withTestId(testId)
-        .minDistance(0)
+        .minDistance(MIN_DRAG_POINTS)
         .onBegin(() => {
           // A marker outside the viewport may be drawn at its edge, and is picked up there.
           const visibleEndFrame = convertXToFrame(viewport.width, viewport);
@@ -95,7 +97,7 @@ export function useMarkerDrag(options: MarkerDragOptions) {
     const targetFrame =
       snapDistance > 0
         ? findAdjacentBeatFrame(frame, direction, options.grid)
-        : frame + direction * Math.round(STEP_POINTS * viewport.framesPerPoint);
+        : frame + direction * Math.round(ACCESSIBILITY_STEP_POINTS * viewport.framesPerPoint);
     const nextFrame = clampNumber(targetFrame, minFrame, maxFrame);
     if (Math.sign(nextFrame - frame) !== direction) return;
     onFrameChange(nextFrame);
