@@ -1,0 +1,49 @@
+import { expect, type Page } from '@playwright/test';
+import { encodeWav } from '../test/wav';
+import { test } from './support/fixtures';
+import { importFile } from './support/importFile';
+import { dragTouch, getCenterPoint } from './support/touch';
+
+/** Two bars of a new project. The sheet shows their 8 beats in 322 points. */
+const RIFF_BYTES = encodeWav([new Int16Array(4 * 48_000).fill(8000)], 48_000);
+const BEAT_WIDTH = 322 / 8;
+
+async function dragHandle(page: Page, name: string, distance: number): Promise<void> {
+  const handle = page.getByRole('slider', { name });
+  // A trial waits until the handle has stopped moving.
+  await handle.tap({ trial: true });
+  const start = await getCenterPoint(handle);
+  await dragTouch(page, start, { x: start.x + distance, y: start.y });
+}
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'New project' }).click();
+  await importFile(page, 'riff.wav', RIFF_BYTES);
+  await page.getByLabel('riff.wav, Track 1, bars 1 to 2').tap();
+  await page.getByRole('button', { name: 'Trim' }).tap();
+});
+
+test('the trim handles snap to beats, and the end handle shortens the clip', async ({ page }) => {
+  await dragHandle(page, 'Trim start', 1.3 * BEAT_WIDTH);
+  await expect(page.getByText('1 bar 3 beats')).toBeVisible();
+  await dragHandle(page, 'Trim end', -4.3 * BEAT_WIDTH);
+  await expect(page.getByText('3 beats', { exact: true })).toBeVisible();
+
+  // Chromium drops a tap that directly follows a fast drag, because it ends the fling.
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByLabel('riff.wav, Track 1, bar 1', { exact: true })).toBeVisible();
+});
+
+test('a free trim handle moves by milliseconds after zooming in', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Free' }).tap();
+  for (let tapCount = 0; tapCount < 6; tapCount++) {
+    await page.getByRole('button', { name: 'Zoom in' }).tap();
+  }
+
+  // One point is now one frame, and 96 frames are 2 ms.
+  await dragHandle(page, 'Trim start', 100);
+
+  await expect(page.getByText('3.998 s')).toBeVisible();
+});
