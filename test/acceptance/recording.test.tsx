@@ -246,7 +246,7 @@ describe('calibration in the editor', () => {
 
     await recordTake(services, 2.6);
 
-    expect(screen.getByText(/calibrated for your speaker \(8[4-6] ms\)/)).toBeOnTheScreen();
+    expect(screen.getByText(/Speaker timing calibrated \(8[4-6] ms\)/)).toBeOnTheScreen();
     expect(screen.getByText('New layer')).toBeOnTheScreen();
   });
 
@@ -256,6 +256,16 @@ describe('calibration in the editor', () => {
     await pressControl('Arm Track 2');
 
     expect(screen.getByText('Calibrate')).toBeOnTheScreen();
+  });
+
+  it('opens from the offer', async () => {
+    await openProjectWithClip();
+    await pressControl('Arm Track 2');
+
+    await pressControl('Calibrate');
+
+    expect(screen.queryByLabelText('Record')).toBeNull();
+    expect(screen.getByLabelText('Close')).toBeOnTheScreen();
   });
 
   it('is not offered again after an overdub that started during playback', async () => {

@@ -26,7 +26,7 @@ export function EditorLayout() {
       <View style={styles.grid}>
         <Grid />
         <SelectionActionBar />
-        <CountInOverlay isCompact={isNotesPanelOpen} />
+        <CountInOverlay isNotesPanelOpen={isNotesPanelOpen} />
       </View>
       {!isNotesPanelOpen && <EmptyProjectHint />}
       <View

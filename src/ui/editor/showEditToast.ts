@@ -22,7 +22,8 @@ export function showEditToast(
   const guardedActions = [...actions, ...undoActions].map(({ label, onPress }) => ({
     label,
     onPress() {
-      if (editor.store.getState().history === history) runAction(onPress);
+      const state = editor.store.getState();
+      if (state.history === history && !state.isTakeActive) runAction(onPress);
     },
   }));
   showToast({ ...options, actions: guardedActions, tag: EDIT_TOAST_TAG });

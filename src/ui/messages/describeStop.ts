@@ -29,7 +29,7 @@ export function listStopDetails({ reason, takeResult, calibratedLatencyMs }: Sto
   const calibration =
     calibratedLatencyMs === null
       ? null
-      : `Timing is now calibrated for your speaker (${Math.round(calibratedLatencyMs)} ms)`;
+      : `Speaker timing calibrated (${Math.round(calibratedLatencyMs)} ms)`;
   return [cause, calibration].filter((sentence) => sentence !== null);
 }
 

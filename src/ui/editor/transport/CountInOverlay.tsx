@@ -5,13 +5,8 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/metrics';
 import { useEditorState, useTransportState } from '../useEditorSession';
 
-interface CountInOverlayProps {
-  /** True when the notes leave little of the grid. */
-  isCompact: boolean;
-}
-
 /** Counts the bars down until a take starts, then the beats of the last bar up from 1. */
-export function CountInOverlay({ isCompact }: CountInOverlayProps) {
+export function CountInOverlay({ isNotesPanelOpen }: { isNotesPanelOpen: boolean }) {
   const styles = useStyles();
   const beatsPerBar = useEditorState((state) => state.document.project.beatsPerBar);
   const trackCount = useEditorState((state) => state.document.tracks.length);
@@ -21,7 +16,7 @@ export function CountInOverlay({ isCompact }: CountInOverlayProps) {
   const remainingBarCount = Math.ceil(remainingBeatCount / beatsPerBar);
   const beatNumber = remainingBarCount * beatsPerBar - remainingBeatCount + 1;
   const isLastBar = remainingBarCount === 1;
-  const canCoverTracks = isCompact || trackCount > 1;
+  const canCoverTracks = isNotesPanelOpen || trackCount > 1;
   const label = isLastBar
     ? `Counting in, beat ${beatNumber} of ${beatsPerBar}`
     : `Recording in ${formatCount(remainingBarCount, 'bar')}`;
@@ -39,7 +34,7 @@ export function CountInOverlay({ isCompact }: CountInOverlayProps) {
             variant="display"
             isTabular
             allowFontScaling={false}
-            style={isCompact ? styles.compactBeatNumber : styles.beatNumber}
+            style={canCoverTracks ? styles.cardBeatNumber : styles.beatNumber}
           >
             {beatNumber}
           </Text>
@@ -72,11 +67,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   content: { minWidth: 168, alignItems: 'center', padding: 24, paddingTop: 8 },
   card: {
+    borderWidth: 1,
+    borderColor: colors.outline,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
     boxShadow: `0 8px 32px ${colors.shadow}`,
   },
-  compactBeatNumber: { lineHeight: 88, letterSpacing: 0 },
+  cardBeatNumber: { fontSize: 76, lineHeight: 96, letterSpacing: 0 },
   beatNumber: { fontSize: 128, lineHeight: 148, letterSpacing: 0 },
   countdown: { marginTop: 12, marginBottom: 16 },
   dots: { flexDirection: 'row', gap: 12 },
