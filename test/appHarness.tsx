@@ -9,11 +9,16 @@ import { storeProject, type GetFileSample } from './storeProject';
 // Jest's timers drive the interface's animations. The fake clock drives the engine.
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
+/** sql.js loads in real time, so a timeout on the fake timers could expire first. */
+export async function waitForStartup(services: FakeServices): Promise<void> {
+  while (screen.queryByText('Opening your ideas…')) await advanceAudioTime(services, 0);
+  await finishTransition();
+}
+
 /** Renders the whole app on a simulated phone, and resolves when its start-up has ended. */
 export async function launchApp(services = createFakeServices()): Promise<FakeServices> {
   await renderAsync(<App services={services} />, { wrapper: PhoneSafeArea });
-  while (screen.queryByText('Opening your ideas…')) await advanceAudioTime(services, 0);
-  await finishTransition();
+  await waitForStartup(services);
   return services;
 }
 

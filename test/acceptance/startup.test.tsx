@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { advanceAudioTime, launchApp, pressControl } from '../appHarness';
+import { launchApp, pressControl, waitForStartup } from '../appHarness';
 import { openTestSession } from '../engineHarness';
 import { createFakeServices } from '../fakes/fakeServices';
 
@@ -31,9 +31,9 @@ it('opens the database again on Retry', async () => {
   const services = await launchWithFailedDatabase();
 
   await pressControl('Retry');
-  await advanceAudioTime(services, 0);
+  await waitForStartup(services);
 
-  expect(await screen.findByText('New project')).toBeOnTheScreen();
+  expect(screen.getByText('New project')).toBeOnTheScreen();
 });
 
 it('explains a render error', async () => {
