@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { importAudio } from '../../../engine/import/importAudio';
+import type { TaskControl } from '../../../engine/longTask';
 import { useOverlay } from '../../components/useOverlay';
 import { useEngine } from '../../hooks/useEngine';
 import { useTask } from '../../hooks/useTask';
@@ -16,23 +17,21 @@ export function ImportFlow({ onClose }: { onClose: () => void }) {
   const overlay = useOverlay(onClose);
   const [fileName, setFileName] = useState<string | null>(null);
 
-  const pickAndImportFile = useEffectEvent(async () => {
-    try {
-      await transport.stopTransport();
-      const file = await engine.services.filePicker.pickFile('audio');
-      if (!file) return onClose();
-      // The error of an earlier import would appear to be about this file.
-      hideToast();
-      setFileName(file.name);
-      const result = await runTask((control) => importAudio(engine, editor, file, control));
-      if (result.isCutAtBarLimit) showBarLimitToast(editor, result);
-    } catch (error) {
-      showImportErrorToast(error);
-    }
-    overlay.close();
-  });
+  async function pickAndImportFile(control: TaskControl) {
+    await transport.stopTransport();
+    const file = await engine.services.filePicker.pickFile('audio');
+    if (!file) return;
+    // The error of an earlier import would appear to be about this file.
+    hideToast();
+    setFileName(file.name);
+    const result = await importAudio(engine, editor, file, control);
+    if (result.isCutAtBarLimit) showBarLimitToast(editor, result);
+  }
 
-  useEffect(() => void pickAndImportFile(), []);
+  const startFlow = useEffectEvent(() => {
+    void runTask(pickAndImportFile).catch(showImportErrorToast).finally(overlay.close);
+  });
+  useEffect(() => startFlow(), []);
 
   // Cancel and Android's Back both close the dialog.
   useEffect(() => {
