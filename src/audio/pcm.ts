@@ -18,6 +18,11 @@ export function encodePcm(samples: Float32Array, format: PcmFormat): EncodedPcm 
   const isStereo = format.channelCount === 2;
   const is16Bit = format.bitDepth === 16;
   const fullScale = is16Bit ? FULL_SCALE_16_BIT : FULL_SCALE_24_BIT;
+  const maxSample = (fullScale - 1) / fullScale;
+  // The offset makes every value positive, so that truncation rounds it. The mask removes the
+  // offset and leaves the two's complement.
+  const roundingOffset = 2 * fullScale + 0.5;
+  const valueMask = 2 * fullScale - 1;
   const bytes = new Uint8Array(frameCount * getBytesPerFrame(format));
   // On Hermes, a call or a store costs more than the arithmetic around it. So the loop calls
   // nothing for a sample in range, and stores each frame in the widest words that divide it.
@@ -26,22 +31,18 @@ export function encodePcm(samples: Float32Array, format: PcmFormat): EncodedPcm 
   let clippedPeak = 0;
   for (let index = 0; index < frameCount; index++) {
     let sample = samples[index];
-    if (!(sample >= -1 && sample <= 1)) {
-      if (Number.isNaN(sample)) sample = 0;
+    if (sample < -1 || sample > maxSample) {
       clippedPeak = Math.max(clippedPeak, Math.abs(sample));
-      sample = Math.sign(sample);
+      sample = sample < 0 ? -1 : maxSample;
     }
-    // Rounds by truncating a value that the offset has made positive.
-    let value = ((sample * fullScale + fullScale + 0.5) | 0) - fullScale;
-    if (value === fullScale) value -= 1;
-
+    const value = (sample * fullScale + roundingOffset) & valueMask;
     if (is16Bit && isStereo) {
-      words32[index] = (value << 16) | (value & 0xffff);
+      words32[index] = (value << 16) | value;
     } else if (is16Bit) {
       words16[index] = value;
     } else if (isStereo) {
       words16[3 * index] = value;
-      words16[3 * index + 1] = (value << 8) | ((value >> 16) & 0xff);
+      words16[3 * index + 1] = (value << 8) | (value >> 16);
       words16[3 * index + 2] = value >> 8;
     } else {
       bytes[3 * index] = value;
@@ -49,7 +50,7 @@ export function encodePcm(samples: Float32Array, format: PcmFormat): EncodedPcm 
       bytes[3 * index + 2] = value >> 16;
     }
   }
-  return { bytes, clippedPeak };
+  return { bytes, clippedPeak: clippedPeak > 1 ? clippedPeak : 0 };
 }
 
 export function clipSamples(samples: Float32Array): void {
