@@ -80,10 +80,10 @@ function listWaveformLineLengths(): number[] {
 }
 
 async function pinchGrid(endScale: number, frameCount: number) {
-  await fireGestureEvent('pinch', 'onStart', { focalX: 0 });
+  await fireGestureEvent('pinch', 'onStart');
   for (let frame = 1; frame <= frameCount; frame++) {
     const scale = endScale ** (frame / frameCount);
-    await fireGestureEvent('pinch', 'onUpdate', { scale, focalX: 0, numberOfPointers: 2 });
+    await fireGestureEvent('pinch', 'onUpdate', { scale });
   }
   await fireGestureEvent('pinch', 'onFinalize');
 }

@@ -38,7 +38,11 @@ export const Grid = memo(function Grid() {
 
   return (
     <ViewportProvider value={viewport}>
-      <View style={styles.grid} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+      <View
+        testID="grid"
+        style={styles.grid}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      >
         <HeaderCorner layout={layout} onToggle={toggleHeaders} />
         <ScrolledContent layout={layout} />
         {trackCount === 0 && <NoTracksMessage />}

@@ -11,8 +11,9 @@ import { ClipName } from './ClipName';
 import { ClipWaveform } from './ClipWaveform';
 import { Hatching } from './Hatching';
 
-/** The alpha byte of a silenced clip's color. */
-const DIMMED_ALPHA = '4D';
+/** Hexadecimal alpha bytes, appended to a color. */
+const AUDIBLE_ALPHA = { fill: 'FF', waveform: 'DD' };
+const SILENCED_ALPHA = { fill: '4D', waveform: '8C' };
 
 interface ClipBodyProps {
   clip: Clip;
@@ -38,8 +39,8 @@ export function ClipBody({
   const audioFile = useEditorState((state) => state.document.audioFiles[clip.audioFileId]);
   const isMissing = useEditorState((state) => state.missingAudioFileIds.has(clip.audioFileId));
   const { borderRadius, marginHorizontal } = getBlockShape(scale.barWidth);
-  const trackColor = trackColors[colorIndex] + (isAudible ? '' : DIMMED_ALPHA);
-  const backgroundColor = isMissing ? colors.surfaceRaised : trackColor;
+  const alpha = isAudible ? AUDIBLE_ALPHA : SILENCED_ALPHA;
+  const backgroundColor = isMissing ? colors.surfaceRaised : trackColors[colorIndex] + alpha.fill;
   const drawnRange = shiftRange(mountedRange, -clip.startBar);
   // The waveform is inset from the clip's edges as far as they are from the bar lines.
   const waveformBarWidth = scale.barWidth - (4 * marginHorizontal) / clip.lengthBars;
@@ -49,13 +50,13 @@ export function ClipBody({
       {isMissing ? (
         <Hatching drawnRange={drawnRange} lengthBars={clip.lengthBars} scale={scale} />
       ) : (
-        <View style={[styles.waveform, { marginHorizontal }, !isAudible && styles.dimmed]}>
+        <View style={[styles.waveform, { marginHorizontal }]}>
           <ClipWaveform
             peaks={editor.getPeaks(clip.audioFileId)}
             clip={clip}
             drawnRange={drawnRange}
             scale={{ ...scale, barWidth: waveformBarWidth }}
-            color={colors.onTrack}
+            color={colors.onTrack + alpha.waveform}
           />
         </View>
       )}
@@ -74,5 +75,4 @@ export function ClipBody({
 const styles = StyleSheet.create({
   body: { flex: 1, overflow: 'hidden' },
   waveform: { flex: 1 },
-  dimmed: { opacity: 0.55 },
 });

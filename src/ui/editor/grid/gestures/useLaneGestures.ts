@@ -8,6 +8,8 @@ import { useScrollGesture } from './useScrollGesture';
 import { DRAG_MIN_DISTANCE } from './useSnappingDrag';
 
 const CLIP_HOLD_MS = 250;
+/** iOS fails a hold after more than 10 points of movement, but activates it at exactly 10. */
+const HOLD_MIN_DISTANCE = 100;
 
 /** Combines the lanes' gestures. `clipDrag` is the clip drag in progress, if there is one. */
 export function useLaneGestures(
@@ -28,7 +30,10 @@ export function useLaneGestures(
   const oneFingerGesture = Gesture.Exclusive(
     resize.gesture.minDistance(DRAG_MIN_DISTANCE).withTestId('clip-resize'),
     immediateDrag.gesture.minDistance(DRAG_MIN_DISTANCE).withTestId('selected-clip-drag'),
-    holdDrag.gesture.activateAfterLongPress(CLIP_HOLD_MS).withTestId('clip-drag'),
+    holdDrag.gesture
+      .activateAfterLongPress(CLIP_HOLD_MS)
+      .minDistance(HOLD_MIN_DISTANCE)
+      .withTestId('clip-drag'),
     Gesture.Race(
       horizontalScroll.withTestId('horizontal-scroll'),
       verticalScroll.withTestId('vertical-scroll'),

@@ -18,6 +18,7 @@ export function HeaderColumn({ view: { layout, region } }: { view: GridView }) {
   const scrollGesture = useScrollGesture('y', layout);
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.get() }] }));
   const { isCollapsed, headerWidth, rowHeight } = layout;
+  const headersHeight = tracks.length * rowHeight;
 
   return (
     <>
@@ -25,7 +26,7 @@ export function HeaderColumn({ view: { layout, region } }: { view: GridView }) {
         <View collapsable={false} style={styles.column}>
           <View collapsable={false} style={[styles.swipeArea, { width: headerWidth }]} />
           <Animated.View
-            style={[styles.content, { paddingTop: tracks.length * rowHeight }, scrollStyle]}
+            style={[styles.headers, { width: headerWidth, height: headersHeight }, scrollStyle]}
           >
             {tracks.slice(region.startTrackIndex, region.endTrackIndex).map((track) => (
               <TrackHeader
@@ -37,6 +38,8 @@ export function HeaderColumn({ view: { layout, region } }: { view: GridView }) {
                 onOpenOverlay={setOverlay}
               />
             ))}
+          </Animated.View>
+          <Animated.View style={[styles.addTrack, { top: headersHeight }, scrollStyle]}>
             <AddTrackButton />
           </Animated.View>
         </View>
@@ -57,5 +60,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   swipeArea: { position: 'absolute', top: 0, bottom: 0 },
-  content: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  headers: { position: 'absolute' },
+  addTrack: { position: 'absolute', left: 0, right: 0 },
 });

@@ -10,7 +10,7 @@ import { findClipAtPoint, type GridScale } from '../geometry/dragTargets';
 import { getBlockStyle } from '../geometry/rangeStyles';
 import { getBarsPerCell } from '../geometry/zoom';
 
-/** Marks where the next take starts. Over a clip it leaves the name and the waveform visible. */
+/** Marks where the next take starts. Over a clip it is a badge as wide as the bar. */
 export function SelectedCell({ scale, clips }: { scale: GridScale; clips: ClipBounds[] }) {
   const { colors } = useTheme();
   const styles = useStyles();
@@ -30,32 +30,37 @@ export function SelectedCell({ scale, clips }: { scale: GridScale; clips: ClipBo
   return (
     <View
       testID="selected-cell"
-      style={[blockStyle, styles.cell, isCovered ? styles.coveredCell : styles.emptyCell]}
+      style={[blockStyle, isCovered ? styles.coveredCell : styles.emptyCell]}
     >
-      {hasIcon && !isCovered && <Mic size={20} color={colors.record} />}
-      {hasIcon && isCovered && (
+      {isCovered ? (
         <View style={styles.badge}>
-          <Mic size={12} strokeWidth={2.5} color={colors.onRecord} />
+          {hasIcon && <Mic size={12} strokeWidth={2.5} color={colors.onRecord} />}
         </View>
+      ) : (
+        hasIcon && <Mic size={20} color={colors.record} />
       )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  cell: { borderWidth: 2, borderColor: colors.record, pointerEvents: 'none' },
-  emptyCell: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.recordTint },
-  coveredCell: {
-    justifyContent: 'flex-end',
-    boxShadow: `inset 0 0 0 1px ${colors.background}, 0 0 0 1px ${colors.background}`,
-  },
-  badge: {
-    width: 18,
-    height: 18,
+  emptyCell: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderTopRightRadius: radii.clip,
-    borderBottomLeftRadius: 6,
+    borderWidth: 2,
+    borderColor: colors.record,
+    backgroundColor: colors.recordTint,
+    pointerEvents: 'none',
+  },
+  coveredCell: { justifyContent: 'flex-end', pointerEvents: 'none' },
+  badge: {
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    margin: -2,
+    borderWidth: 2,
+    borderRadius: radii.clip,
+    borderColor: colors.background,
     backgroundColor: colors.record,
   },
 }));

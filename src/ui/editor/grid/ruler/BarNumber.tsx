@@ -13,7 +13,13 @@ interface BarNumberProps {
 }
 
 export function BarNumber({ barIndex, barWidth, color }: BarNumberProps) {
-  const isWide = getBarsPerCell(barWidth) * barWidth >= WIDE_CELL_WIDTH;
+  const barNumber = barIndex + 1;
+  const barsPerCell = getBarsPerCell(barWidth);
+  const isWide = barsPerCell * barWidth >= WIDE_CELL_WIDTH;
+  // Three digits in every narrow cell would run together.
+  const isOddCell = (barIndex / barsPerCell) % 2 === 1;
+  if (!isWide && barNumber >= 100 && isOddCell) return null;
+
   return (
     <Text
       variant="tiny"
@@ -23,7 +29,7 @@ export function BarNumber({ barIndex, barWidth, color }: BarNumberProps) {
       maxFontSizeMultiplier={1.15}
       style={[styles.number, isWide ? styles.wide : styles.narrow]}
     >
-      {barIndex + 1}
+      {barNumber}
     </Text>
   );
 }
