@@ -2,17 +2,21 @@ import { expect, type Page } from '@playwright/test';
 import { encodeWav } from '../test/wav';
 import { test } from './support/fixtures';
 import { importFile } from './support/importFile';
-import { dragTouch, getCenterPoint } from './support/touch';
+import { dragTouch, getCenterPoint, moveTouches } from './support/touch';
 
 /** Two bars of a new project. The sheet shows their 8 beats in 322 points. */
 const RIFF_BYTES = encodeWav([new Int16Array(4 * 48_000).fill(8000)], 48_000);
 const BEAT_WIDTH = 322 / 8;
 
-async function dragHandle(page: Page, name: string, distance: number): Promise<void> {
+async function getHandlePoint(page: Page, name: string) {
   const handle = page.getByRole('slider', { name });
   // A trial waits until the handle has stopped moving.
   await handle.tap({ trial: true });
-  const start = await getCenterPoint(handle);
+  return getCenterPoint(handle);
+}
+
+async function dragHandle(page: Page, name: string, distance: number): Promise<void> {
+  const start = await getHandlePoint(page, name);
   await dragTouch(page, start, { x: start.x + distance, y: start.y });
 }
 
@@ -46,4 +50,23 @@ test('a free trim handle moves by milliseconds after zooming in', async ({ page 
   await dragHandle(page, 'Trim start', 100);
 
   await expect(page.getByText('3.998 s')).toBeVisible();
+});
+
+test('a pinch with one finger on a trim handle zooms and does not trim', async ({ page }) => {
+  const { x, y } = await getHandlePoint(page, 'Trim start');
+
+  await moveTouches(page, [
+    [
+      { x, y },
+      { x: x + 30, y },
+    ],
+    [
+      { x: x + 60, y },
+      { x: x + 260, y },
+    ],
+  ]);
+
+  await expect(page.getByText('2.4', { exact: true })).toBeHidden();
+  await expect(page.getByText('1.3', { exact: true })).toBeVisible();
+  await expect(page.getByText('4.00 s')).toBeVisible();
 });

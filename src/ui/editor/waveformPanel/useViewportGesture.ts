@@ -15,9 +15,15 @@ export function useViewportGesture({ scrollByPoints, zoomAtPoint }: ViewportActi
           .activeOffsetX(ACTIVE_OFFSET_X)
           .averageTouches(true)
           .onChange((event) => scheduleOnRN(scrollByPoints, event.changeX)),
-        Gesture.Pinch().onChange((event) =>
-          scheduleOnRN(zoomAtPoint, event.scaleChange, event.focalX),
-        ),
+        Gesture.Pinch()
+          // Starts at once, so that a finger which has landed on a marker does not drag it.
+          .onTouchesDown((event, stateManager) => {
+            if (event.numberOfTouches === 2) stateManager.activate();
+          })
+          .onChange(({ scaleChange, focalX }) => {
+            // A pinch that was started this way may report a change before it has a focal point.
+            if (Number.isFinite(focalX)) scheduleOnRN(zoomAtPoint, scaleChange, focalX);
+          }),
       ),
     [scrollByPoints, zoomAtPoint],
   );
