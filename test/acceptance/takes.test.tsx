@@ -55,6 +55,17 @@ it('names the clip that a take replaces', async () => {
   expect(screen.getByText('Replaced Take 1')).toBeOnTheScreen();
 });
 
+it('says when bar 256 cuts a take', async () => {
+  // 257 bars of 0.4 s. The file holds only their first frames.
+  const audioFiles = [buildAudioFile({ frames: 10, contentEndFrame: 257 * 19_200 })];
+  await openProject(buildDocument({ audioFiles, bpm: 300, beatsPerBar: 2 }));
+  await openTakesSheet();
+
+  await pressControl('Put Take 1 on the grid');
+
+  expect(screen.getByText('The clip was cut at bar 256')).toBeOnTheScreen();
+});
+
 it('plays a take from its downbeat', async () => {
   const services = await openProject(SONG);
   await openTakesSheet();

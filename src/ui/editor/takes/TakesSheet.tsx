@@ -1,7 +1,6 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import { useMemo } from 'react';
 import { hasAudioBeyondBars } from '../../../domain/clip';
-import { MAX_BAR_COUNT } from '../../../domain/limits';
 import { listTakes } from '../../../domain/takeList';
 import type { AudioFile } from '../../../domain/types';
 import { placeAtSelectedCell } from '../../../engine/editor/clipCommands';
@@ -9,8 +8,8 @@ import type { EditorState } from '../../../engine/editor/editorState';
 import { Sheet } from '../../components/Sheet';
 import { useOverlay } from '../../components/useOverlay';
 import { runAction } from '../../messages/runAction';
+import { showBarLimitToast } from '../import/importToasts';
 import { SheetMessage } from '../SheetMessage';
-import { showEditToast } from '../showEditToast';
 import { useEditorSession, useEditorState } from '../useEditorSession';
 import { TakeList } from './TakeList';
 
@@ -27,11 +26,9 @@ export function TakesSheet({ onClose }: { onClose: () => void }) {
   const takes = useMemo(() => listTakes(document), [document]);
 
   function placeTake(audioFile: AudioFile) {
-    const { clip, replacedClips } = placeAtSelectedCell(editor, audioFile);
-    // The toast of a replacement matters more, and there is one toast at a time.
-    if (hasAudioBeyondBars(clip, document.project) && replacedClips.length === 0) {
-      showEditToast(editor, { message: `The clip was cut at bar ${MAX_BAR_COUNT}` });
-    }
+    const placement = placeAtSelectedCell(editor, audioFile);
+    const isCutAtBarLimit = hasAudioBeyondBars(placement.clip, document.project);
+    if (isCutAtBarLimit) showBarLimitToast(editor, { placement, isCutAtBarLimit });
     overlay.close();
   }
 
