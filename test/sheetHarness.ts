@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import type { FakeServices } from './fakes/fakeServices';
@@ -15,13 +15,6 @@ export async function dragMarker(testId: string, translationX: number): Promise<
     ]),
   );
   await finishTransition();
-}
-
-/** Swipes up or down on a control, as a screen reader's user does. */
-export async function adjustControl(label: string, actionName: 'increment' | 'decrement') {
-  await fireEventAsync(screen.getByLabelText(label), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
 }
 
 /** The 16-bit value that the speaker plays `frame` frames after the first sound starts. */

@@ -1,8 +1,10 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { AppError } from '../../src/domain/errors';
 import { advanceAudioTime, launchApp, pressControl } from '../appHarness';
+import { performAccessibilityAction } from '../gridGestures';
+import { findPeak } from '../playbackHarness';
 import { finishTransition } from '../renderUi';
-import { adjustControl, dragMarker } from '../sheetHarness';
+import { dragMarker } from '../sheetHarness';
 import { synthesizeDrumPattern } from '../signals/drumPattern';
 
 /** Two bars of 2.4 s, after a short silence. */
@@ -60,6 +62,20 @@ it('takes a tapped tempo', async () => {
   expect(screen.getByText('Use 80 BPM')).toBeOnTheScreen();
 });
 
+it('adds the click to a playing take as soon as it has a tempo', async () => {
+  const services = await startFreeTake(0);
+  services.hardware.getRoomSample = () => 0;
+  await advanceAudioTime(services, 1);
+  await endFreeTake(services);
+  await pressControl('Play take');
+  await advanceAudioTime(services, 0.1);
+
+  await typeTempo('240');
+  await advanceAudioTime(services, 0.4);
+
+  expect(findPeak(services.audioOutput.renderFrames(0, 2 * 48_000))).toBeGreaterThan(0.1);
+});
+
 it('returns to the same tempo after halving and doubling', async () => {
   await recordFreeTake(1);
   await typeTempo('97,5');
@@ -109,7 +125,7 @@ describe('accepting 240 BPM for 1.3 s of sound', () => {
   it('adds a bar for the sound before a downbeat that a screen reader moved', async () => {
     await recordAndTypeTempo();
 
-    await adjustControl('Downbeat', 'increment');
+    await performAccessibilityAction('Downbeat', 'increment');
     await pressControl('Use 240 BPM');
 
     expect(screen.getByLabelText('Take 1, Track 1, bars 1 to 3')).toBeOnTheScreen();

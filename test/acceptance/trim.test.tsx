@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { advanceAudioTime, launchAppWithProjects, openProject, pressControl } from '../appHarness';
 import { buildAudioFile, buildClip, buildDocument, FRAMES_PER_BAR } from '../builders';
-import { adjustControl, dragMarker, getPlayedSample } from '../sheetHarness';
+import { performAccessibilityAction } from '../gridGestures';
+import { dragMarker, getPlayedSample } from '../sheetHarness';
 import { getRampSample } from '../storeProject';
 
 const FRAMES_PER_BEAT = FRAMES_PER_BAR / 4;
@@ -53,7 +54,7 @@ describe('Trim a clip', () => {
 it('shows the audible length in bars and beats, and in seconds', async () => {
   await openTrimSheet();
 
-  await adjustControl('Trim start', 'increment');
+  await performAccessibilityAction('Trim start', 'increment');
 
   expect(screen.getByText('1 bar 3 beats')).toBeOnTheScreen();
   expect(screen.getByText('3.50 s')).toBeOnTheScreen();
@@ -113,7 +114,7 @@ it('brings the start of a silent clip back into its audio', async () => {
   await openTrimSheet({ offsetFrames: 3 * FRAMES_PER_BAR });
   expect(screen.getByText('Silent clip')).toBeOnTheScreen();
 
-  await adjustControl('Trim start', 'decrement');
+  await performAccessibilityAction('Trim start', 'decrement');
 
   expect(screen.getByText('1 beat')).toBeOnTheScreen();
 });
