@@ -1,7 +1,13 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { advanceAudioTime, openProject, pressControl, relaunchApp } from '../appHarness';
 import { buildAudioFile, buildClip, buildDocument } from '../builders';
-import { advanceFrames, dragOnGrid, performAccessibilityAction, startDrag } from '../gridGestures';
+import {
+  advanceFrames,
+  dragOnGrid,
+  getPlayheadOffsetBars,
+  performAccessibilityAction,
+  startDrag,
+} from '../gridGestures';
 
 const CLIP_LABEL = 'Take 1, Track 1, bars 1 to 2';
 
@@ -148,6 +154,17 @@ describe('Edge handles', () => {
     expect(screen.getByLabelText('Take 1, Track 1, bars 1 to 3')).toBeOnTheScreen();
   });
 
+  it('do not scroll the grid past their limit', async () => {
+    await openProjectWithTwoClips();
+    await pressControl(CLIP_LABEL);
+    const drag = await startDrag('clip-resize', [2, 0.5]);
+
+    await drag.moveTo([4.2, 0.5]);
+    await advanceFrames(500);
+
+    expect(getPlayheadOffsetBars()).toBe(0);
+  });
+
   it('preview a resize without saving it', async () => {
     const { database } = await openProjectWithClip();
     await pressControl(CLIP_LABEL);
@@ -197,6 +214,16 @@ it('splits a clip at the bar line nearest the tap', async () => {
   await pressControl('Split');
 
   expect(screen.getByLabelText('Take 1, Track 1, bar 4')).toBeOnTheScreen();
+});
+
+it('scrolls to a duplicate in bars 5 and 6', async () => {
+  await openProjectWithClip({ startBar: 2 });
+  await pressControl('Take 1, Track 1, bars 3 to 4');
+
+  await pressControl('Duplicate');
+  await advanceFrames();
+
+  expect(getPlayheadOffsetBars()).toBe(-2);
 });
 
 it('shows the selected cell over a clip', async () => {

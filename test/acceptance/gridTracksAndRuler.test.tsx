@@ -109,6 +109,16 @@ describe('Playhead', () => {
     expect(getPlayheadOffsetBars()).toBeCloseTo(0.5 - 4, 0);
   });
 
+  it('is followed again from the next start', async () => {
+    const services = await openEmptyProject();
+    await performAccessibilityAction('Visible bars', 'increment');
+
+    await pressControl('Play');
+    await playFor(services, 1);
+
+    expect(getPlayheadOffsetBars()).toBeCloseTo(0.5, 0);
+  });
+
   it('is back in view after Stop', async () => {
     const services = await openEmptyProject();
     await pressControl('Play');

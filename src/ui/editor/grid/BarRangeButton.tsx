@@ -11,7 +11,7 @@ import type { BarRange } from '../../../domain/types';
 import { PRESSED_OPACITY } from '../../theme/metrics';
 import { useEditorState } from '../useEditorSession';
 import { getBarAtOffset } from './geometry/dragTargets';
-import { isBeforeDeadline } from './gestures/deadline';
+import { usePressGuard } from './gestures/usePressGuard';
 import { useViewport } from './viewport/useViewport';
 
 /** A swipe starts within this time, so that its first cell does not flash. */
@@ -26,7 +26,8 @@ interface BarRangeButtonProps extends Omit<PressableProps, 'style' | 'onPress'> 
 
 /** A cell, a clip or a part of the ruler. It is disabled, but not dimmed, during a take. */
 export function BarRangeButton({ range, onPress, style, ...pressableProps }: BarRangeButtonProps) {
-  const { barWidth, pressBlockDeadlineMs } = useViewport();
+  const { barWidth } = useViewport();
+  const guardPress = usePressGuard();
   const isTakeActive = useEditorState((state) => state.isTakeActive);
   const touchedBarRef = useRef<number>(null);
 
@@ -35,9 +36,10 @@ export function BarRangeButton({ range, onPress, style, ...pressableProps }: Bar
   }
 
   function handlePress() {
+    // A keyboard press has no `locationX`, which gives NaN.
     const barPosition = touchedBarRef.current || (range.startBar + range.endBar) / 2;
     touchedBarRef.current = null;
-    if (!isBeforeDeadline(pressBlockDeadlineMs)) onPress(barPosition);
+    guardPress(() => onPress(barPosition));
   }
 
   return (

@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import {
@@ -194,6 +194,45 @@ describe('renders', () => {
     const changedProps = listButtonProps().filter((props) => !previousProps.has(props));
     const changedLabels = changedProps.map((props) => props.accessibilityLabel);
     expect(changedLabels).toEqual(['Take 1, Track 2, bars 5 to 7']);
+  });
+});
+
+describe('fling', () => {
+  async function startFling(velocityX: number) {
+    await fireGestureEvent('horizontal-scroll', 'onStart');
+    await fireGestureEvent('horizontal-scroll', 'onFinalize', { velocityX }, true);
+  }
+
+  it('continues after the release', async () => {
+    await renderGrid(buildDocument());
+
+    await startFling(-300);
+    await advanceFrames(1100);
+
+    // From 300 to 30 points per second with a time constant of 0.45 s is 121.5 points.
+    expect(getPlayheadOffsetBars()).toBeCloseTo(-2, 1);
+  });
+
+  it('bounces back from the first bar', async () => {
+    await renderGrid(buildDocument());
+    await startFling(2000);
+    const overscrollBars = getPlayheadOffsetBars();
+
+    await advanceFrames(500);
+
+    expect(overscrollBars).toBeGreaterThan(0);
+    expect(getPlayheadOffsetBars()).toBe(0);
+  });
+
+  it('is stopped by a tap that selects nothing', async () => {
+    const { editor } = await renderGrid(buildDocument());
+    await startFling(-300);
+
+    await fireGestureEvent('horizontal-scroll', 'onBegin');
+    await fireGestureEvent('horizontal-scroll', 'onFinalize', {}, false);
+    await fireEventAsync.press(screen.getByLabelText('Track 2, bar 3'));
+
+    expect(editor.store.getState().selectedBar).toBe(0);
   });
 });
 

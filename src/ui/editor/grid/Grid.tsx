@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { MAX_BAR_COUNT } from '../../../domain/limits';
 import { useEditorState } from '../useEditorSession';
-import { computeGridLayout, type GridLayout, type Size } from './geometry/gridLayout';
+import {
+  computeGridLayout,
+  getMaxScrollY,
+  type GridLayout,
+  type Size,
+} from './geometry/gridLayout';
 import { getDefaultBarWidth } from './geometry/zoom';
 import { HeaderColumn } from './headers/HeaderColumn';
 import { HeaderCorner } from './headers/HeaderCorner';
@@ -32,7 +37,8 @@ export const Grid = memo(function Grid() {
   function toggleHeaders() {
     const nextLayout = computeGridLayout(size, { isCollapsed: !isCollapsed, barCount, trackCount });
     zoomViewport(viewport, getDefaultBarWidth(nextLayout) / getDefaultBarWidth(layout), nextLayout);
-    viewport.scrollY.set((viewport.scrollY.get() * nextLayout.rowHeight) / layout.rowHeight);
+    const scrollY = (viewport.scrollY.get() * nextLayout.rowHeight) / layout.rowHeight;
+    viewport.scrollY.set(Math.min(scrollY, getMaxScrollY(nextLayout)));
     setIsCollapsed(nextLayout.isCollapsed);
   }
 

@@ -7,6 +7,7 @@ import { Ruler } from './ruler/Ruler';
 import { useActiveLoop } from './useActiveLoop';
 import type { GridView } from './viewport/useGridView';
 import { usePlayheadFollow } from './viewport/usePlayheadFollow';
+import { useScrollLimits } from './viewport/useScrollLimits';
 import { useSelectionReveal } from './viewport/useSelectionReveal';
 
 /** Everything to the right of the track headers. */
@@ -28,6 +29,7 @@ export function Timeline({ view }: { view: GridView }) {
 /** A component of its own, so that the state which these hooks select does not render the lanes. */
 function AutomaticScrolling({ layout }: { layout: GridLayout }) {
   usePlayheadFollow(layout);
+  useScrollLimits(layout);
   useSelectionReveal(layout);
   return null;
 }

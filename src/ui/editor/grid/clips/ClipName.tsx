@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { clampNumber } from '../../../../domain/clamp';
 import type { Clip } from '../../../../domain/types';
 import { Text } from '../../../components/Text';
 import type { ColorName } from '../../../theme/theme';
@@ -10,8 +11,12 @@ import { useViewport } from '../viewport/useViewport';
 const MIN_CLIP_WIDTH = 48;
 /** A narrower clip scrolls away soon after its name, and is not worth an animated style. */
 const MIN_STICKY_CLIP_WIDTH = 160;
+/** A sticky name stops this far before the clip's end, and scrolls away with it. */
+const STICKY_END_MARGIN = 72;
 
-interface ClipNameProps extends Pick<Clip, 'startBar' | 'lengthBars'> {
+type ClipBars = Pick<Clip, 'startBar' | 'lengthBars'>;
+
+interface ClipNameProps extends ClipBars {
   name: string;
   color: ColorName;
   barWidth: number;
@@ -29,17 +34,21 @@ export function ClipName({ name, color, startBar, lengthBars, barWidth, isSticky
     </Text>
   );
   return isSticky && clipWidth >= MIN_STICKY_CLIP_WIDTH ? (
-    <StickyContainer startBar={startBar}>{text}</StickyContainer>
+    <StickyContainer startBar={startBar} lengthBars={lengthBars}>
+      {text}
+    </StickyContainer>
   ) : (
     <View style={styles.name}>{text}</View>
   );
 }
 
-function StickyContainer({ startBar, children }: PropsWithChildren<{ startBar: number }>) {
+function StickyContainer({ startBar, lengthBars, children }: PropsWithChildren<ClipBars>) {
   const { scrollX, barWidth } = useViewport();
-  const stickyStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: Math.max(0, scrollX.get() - startBar * barWidth.get()) }],
-  }));
+  const stickyStyle = useAnimatedStyle(() => {
+    const hiddenWidth = scrollX.get() - startBar * barWidth.get();
+    const maxOffset = Math.max(0, lengthBars * barWidth.get() - STICKY_END_MARGIN);
+    return { transform: [{ translateX: clampNumber(hiddenWidth, 0, maxOffset) }] };
+  });
   return <Animated.View style={[styles.name, stickyStyle]}>{children}</Animated.View>;
 }
 

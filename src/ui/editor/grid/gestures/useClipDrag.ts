@@ -16,7 +16,7 @@ export function useClipDrag(clips: ClipBounds[], layout: GridLayout): SnappingDr
 
   return useSnappingDrag<ClipBounds, ClipBounds>({
     layout,
-    scrollableBarCount: MAX_BAR_COUNT,
+    reachableBars: { startBar: 0, endBar: MAX_BAR_COUNT },
     canMoveVertically: true,
     findSource: (point) => {
       'worklet';

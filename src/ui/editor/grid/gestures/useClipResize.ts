@@ -30,7 +30,7 @@ export function useClipResize(clipId: string | null, layout: GridLayout): Snappi
 
   return useSnappingDrag<Handle, ClipBounds>({
     layout,
-    scrollableBarCount: Math.max(layout.barCount, selection?.limits.endBar ?? 0),
+    reachableBars: selection?.limits ?? { startBar: 0, endBar: layout.barCount },
     canMoveVertically: false,
     findSource: (point, barWidth) => {
       'worklet';

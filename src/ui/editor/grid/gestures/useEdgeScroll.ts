@@ -1,6 +1,7 @@
 import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { clampNumber } from '../../../../domain/clamp';
-import { getMaxScrollX, getMaxScrollY, type GridLayout } from '../geometry/gridLayout';
+import type { BarRange } from '../../../../domain/types';
+import { getMaxScrollY, LANE_INSET, type GridLayout } from '../geometry/gridLayout';
 import { getEdgeScrollVelocity } from '../geometry/scrollPhysics';
 import { useFrameLoop } from '../viewport/useFrameLoop';
 import { useViewport } from '../viewport/useViewport';
@@ -18,6 +19,8 @@ export interface DragPointer {
 
 interface EdgeScrollOptions {
   layout: GridLayout;
+  /** Horizontal scrolling stops where this range ends. */
+  reachableBars: BarRange;
   pointer: SharedValue<DragPointer>;
   isDragging: SharedValue<boolean>;
   /** A worklet, called after each step. */
@@ -25,7 +28,13 @@ interface EdgeScrollOptions {
 }
 
 /** Scrolls the grid while a drag rests near an edge of the viewport. */
-export function useEdgeScroll({ layout, pointer, isDragging, onScroll }: EdgeScrollOptions): void {
+export function useEdgeScroll({
+  layout,
+  reachableBars,
+  pointer,
+  isDragging,
+  onScroll,
+}: EdgeScrollOptions): void {
   const { scrollX, scrollY, barWidth } = useViewport();
   const timeAtEdgeMs = useSharedValue(0);
 
@@ -39,7 +48,10 @@ export function useEdgeScroll({ layout, pointer, isDragging, onScroll }: EdgeScr
 
     const nextScrollX = scrollX.get() + (velocityX * elapsedMs) / 1000;
     const nextScrollY = scrollY.get() + (velocityY * elapsedMs) / 1000;
-    scrollX.set(clampNumber(nextScrollX, 0, getMaxScrollX(layout, barWidth.get())));
+    const minScrollX = Math.min(scrollX.get(), reachableBars.startBar * barWidth.get());
+    const endX = reachableBars.endBar * barWidth.get() + LANE_INSET;
+    const maxScrollX = Math.max(scrollX.get(), endX - layout.viewportWidth);
+    scrollX.set(clampNumber(nextScrollX, minScrollX, maxScrollX));
     scrollY.set(clampNumber(nextScrollY, 0, getMaxScrollY(layout)));
     onScroll();
   });

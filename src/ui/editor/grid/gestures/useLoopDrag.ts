@@ -19,10 +19,11 @@ interface RulerTouch {
 export function useLoopDrag(loop: BarRange | null, layout: GridLayout): SnappingDrag<BarRange> {
   const { editor } = useEditorSession();
   const { barCount } = layout;
+  const projectBars = { startBar: 0, endBar: barCount };
 
   return useSnappingDrag<RulerTouch, BarRange>({
     layout,
-    scrollableBarCount: barCount,
+    reachableBars: projectBars,
     canMoveVertically: false,
     findSource: ({ bar }, barWidth) => {
       'worklet';
@@ -31,7 +32,7 @@ export function useLoopDrag(loop: BarRange | null, layout: GridLayout): Snapping
     getTarget: ({ bar, loopEdge }, delta) => {
       'worklet';
       return loop && loopEdge
-        ? moveRangeEdge(loop, loopEdge, delta.bar, { startBar: 0, endBar: barCount })
+        ? moveRangeEdge(loop, loopEdge, delta.bar, projectBars)
         : getRangeBetween(bar, bar + delta.bar, barCount);
     },
     onCommit: (range) => editor.applyEdit((draft) => setLoopRange(draft, range)),

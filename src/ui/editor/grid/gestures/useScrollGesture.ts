@@ -10,13 +10,13 @@ const ACTIVE_OFFSET: [number, number] = [-10, 10];
 
 /** Scrolls one axis with momentum and bounce. A touch stops a fling and presses nothing. */
 export function useScrollGesture(axis: 'x' | 'y', layout: GridLayout): PanGesture {
-  const { scrollX, scrollY, barWidth, isPinching, isFollowingPlayhead, pressBlockDeadlineMs } =
-    useViewport();
+  const viewport = useViewport();
+  const { barWidth, isPinching, isFollowingPlayhead, pressBlockDeadlineMs } = viewport;
   const isHorizontal = axis === 'x';
-  const offset = isHorizontal ? scrollX : scrollY;
+  const offset = isHorizontal ? viewport.scrollX : viewport.scrollY;
+  const flingDeadlineMs = viewport.flingDeadlineMsByAxis[axis];
   /** Null unless this gesture controls the offset. */
   const startOffset = useSharedValue<number | null>(null);
-  const flingDeadlineMs = useSharedValue(0);
   const hasStoppedFling = useSharedValue(false);
 
   const getMaxOffset = () => {

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { BarRange } from '../../../../domain/types';
 import type { HapticEffect } from '../../../../services/system';
 import { runAction } from '../../../messages/runAction';
 import { useEditorState } from '../../useEditorSession';
@@ -20,8 +21,8 @@ export const DRAG_MIN_DISTANCE = 8;
 
 interface SnappingDragOptions<Source, Target> {
   layout: GridLayout;
-  /** How far a drag at the right edge may scroll. */
-  scrollableBarCount: number;
+  /** How far a drag at an edge of the viewport may scroll. */
+  reachableBars: BarRange;
   canMoveVertically: boolean;
   /** A worklet. Returns what a touch at `point` would drag, or null to fail the gesture. */
   findSource: (point: GridPoint, barWidth: number) => Source | null;
@@ -44,7 +45,7 @@ export interface SnappingDrag<Target> {
 export function useSnappingDrag<Source, Target extends object>(
   options: SnappingDragOptions<Source, Target>,
 ): SnappingDrag<Target> {
-  const { layout, scrollableBarCount, canMoveVertically, findSource, getTarget } = options;
+  const { layout, reachableBars, canMoveVertically, findSource, getTarget } = options;
   const { scrollX, barWidth, isFollowingPlayhead, pressBlockDeadlineMs } = useViewport();
   const playHapticEffect = useHaptics();
   const isTakeActive = useEditorState((state) => state.isTakeActive);
@@ -108,7 +109,8 @@ export function useSnappingDrag<Source, Target extends object>(
     });
 
   useEdgeScroll({
-    layout: { ...layout, barCount: scrollableBarCount },
+    layout,
+    reachableBars,
     pointer: tracker.pointer,
     isDragging,
     onScroll: updateTarget,

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { useEditorState } from '../../useEditorSession';
 import { EXPANDED_HEADER_WIDTH, RULER_HEIGHT } from '../geometry/gridLayout';
 import { useScrollGesture } from '../gestures/useScrollGesture';
@@ -12,6 +13,7 @@ import { TrackHeader } from './TrackHeader';
 import { TrackOverlays, type TrackOverlay } from './TrackOverlays';
 
 export function HeaderColumn({ view: { layout, region } }: { view: GridView }) {
+  const styles = useStyles();
   const { scrollY } = useViewport();
   const tracks = useEditorState((state) => state.document.tracks);
   const [overlay, setOverlay] = useState<TrackOverlay | null>(null);
@@ -24,7 +26,7 @@ export function HeaderColumn({ view: { layout, region } }: { view: GridView }) {
     <>
       <GestureDetector gesture={scrollGesture}>
         <View collapsable={false} style={styles.column}>
-          <View collapsable={false} style={[styles.swipeArea, { width: headerWidth }]} />
+          <View style={[styles.swipeArea, { width: headerWidth }]} />
           <Animated.View
             style={[styles.headers, { width: headerWidth, height: headersHeight }, scrollStyle]}
           >
@@ -49,7 +51,7 @@ export function HeaderColumn({ view: { layout, region } }: { view: GridView }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   // + Track keeps its width when the headers collapse, so touches beside them pass to the lanes.
   column: {
     position: 'absolute',
@@ -59,7 +61,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
-  swipeArea: { position: 'absolute', top: 0, bottom: 0 },
+  // On Android, a gesture cannot start on a view that has no background.
+  swipeArea: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.background },
   headers: { position: 'absolute' },
   addTrack: { position: 'absolute', left: 0, right: 0 },
-});
+}));

@@ -5,6 +5,7 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { trackColors } from '../../../theme/theme';
 import { useEditorState } from '../../useEditorSession';
 import { PRESS_DELAY_MS } from '../BarRangeButton';
+import { usePressGuard } from '../gestures/usePressGuard';
 import { getAccessibilityActionProps } from '../getAccessibilityActionProps';
 
 interface TrackTitleProps {
@@ -16,6 +17,7 @@ interface TrackTitleProps {
 /** Lies behind the header's controls, so that a press anywhere beside them opens the menu. */
 export function TrackTitle({ track, isCollapsed, onOpenMenu }: TrackTitleProps) {
   const styles = useStyles();
+  const guardPress = usePressGuard();
   const isTakeActive = useEditorState((state) => state.isTakeActive);
   const menuAction = { name: 'longpress', label: 'Track options', onPerform: onOpenMenu };
 
@@ -27,7 +29,7 @@ export function TrackTitle({ track, isCollapsed, onOpenMenu }: TrackTitleProps) 
       {...getAccessibilityActionProps(isTakeActive ? [] : [menuAction])}
       disabled={isTakeActive}
       unstable_pressDelay={PRESS_DELAY_MS}
-      onPress={onOpenMenu}
+      onPress={() => guardPress(onOpenMenu)}
       onLongPress={onOpenMenu}
       style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
     >

@@ -8,6 +8,7 @@ import { runAction } from '../../../messages/runAction';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radii } from '../../../theme/metrics';
 import { useEditorSession, useEditorState } from '../../useEditorSession';
+import { usePressGuard } from '../gestures/usePressGuard';
 
 const flagButtons = {
   muted: { verb: 'Mute', caption: 'M', activeColor: 'background' },
@@ -16,6 +17,7 @@ const flagButtons = {
 
 export function ArmButton({ track, onLongPress }: { track: Track; onLongPress: () => void }) {
   const styles = useStyles();
+  const guardPress = usePressGuard();
   const { editor } = useEditorSession();
   const isArmed = useEditorState((state) => state.armedTrackId === track.id);
   const isTakeActive = useEditorState((state) => state.isTakeActive);
@@ -26,7 +28,7 @@ export function ArmButton({ track, onLongPress }: { track: Track; onLongPress: (
       role="radio"
       aria-checked={isArmed}
       isDisabled={isTakeActive && !isArmed}
-      onPress={() => armTrack(editor, track.id)}
+      onPress={() => guardPress(() => armTrack(editor, track.id))}
       onLongPress={isTakeActive ? undefined : onLongPress}
       style={styles.touchArea}
     >
@@ -39,16 +41,18 @@ export function ArmButton({ track, onLongPress }: { track: Track; onLongPress: (
 
 export function FlagButton({ track, flag }: { track: Track; flag: keyof typeof flagButtons }) {
   const styles = useStyles();
+  const guardPress = usePressGuard();
   const { editor } = useEditorSession();
   const { verb, caption, activeColor } = flagButtons[flag];
   const isOn = track[flag];
+  const toggleFlag = () => runAction(() => toggleTrackFlag(editor, track.id, flag));
 
   return (
     <Touchable
       aria-label={`${verb} ${track.name}`}
       role="switch"
       aria-checked={isOn}
-      onPress={() => runAction(() => toggleTrackFlag(editor, track.id, flag))}
+      onPress={() => guardPress(toggleFlag)}
       style={styles.touchArea}
     >
       <View style={[styles.shape, isOn && styles[flag]]}>

@@ -2,14 +2,14 @@ import { useEffect, useEffectEvent } from 'react';
 import type { BarRange } from '../../../../domain/types';
 import { useEditorSession, useEditorState, useTransportState } from '../../useEditorSession';
 import { getClipBounds } from '../geometry/clipBounds';
-import { getMaxScrollX, getMaxScrollY, type GridLayout } from '../geometry/gridLayout';
+import type { GridLayout } from '../geometry/gridLayout';
 import {
   canFitBars,
   getScrollXForBars,
   getScrollYForTrack,
   isBarPositionVisible,
 } from '../geometry/scrollTargets';
-import { animateScroll, constrainScroll } from './scrollAnimations';
+import { animateScroll } from './scrollAnimations';
 import { useViewport } from './useViewport';
 
 /** Scrolls to the selected cell or clip when it changes, and to the cell after a stop or a seek. */
@@ -52,11 +52,6 @@ export function useSelectionReveal(layout: GridLayout): void {
     revealTrack(bounds.trackIndex);
     if (!isTapVisible || canFitBars(bounds, barWidth.get(), layout)) revealBars(bounds);
   });
-
-  useEffect(() => {
-    constrainScroll(scrollX, getMaxScrollX(layout, barWidth.get()));
-    constrainScroll(scrollY, getMaxScrollY(layout));
-  }, [barWidth, layout, scrollX, scrollY]);
 
   useEffect(() => revealArmedTrack(), [armedTrackId, isTakeActive]);
 

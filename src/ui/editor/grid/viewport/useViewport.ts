@@ -16,6 +16,8 @@ export interface Viewport {
   isFollowingPlayhead: SharedValue<boolean>;
   /** Keeps a touch that scrolled, dragged or stopped a fling from also pressing a cell. */
   pressBlockDeadlineMs: SharedValue<number>;
+  /** When the latest fling on each axis ends. */
+  flingDeadlineMsByAxis: Record<'x' | 'y', SharedValue<number>>;
 }
 
 export const [ViewportProvider, useViewport] = createRequiredContext<Viewport>('ViewportProvider');
@@ -30,6 +32,7 @@ export function useViewportValues(initialBarWidth: number): Viewport {
     isPinching: useSharedValue(false),
     isFollowingPlayhead: useSharedValue(false),
     pressBlockDeadlineMs: useSharedValue(0),
+    flingDeadlineMsByAxis: { x: useSharedValue(0), y: useSharedValue(0) },
   });
   return viewport;
 }

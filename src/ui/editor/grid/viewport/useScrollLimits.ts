@@ -1,0 +1,19 @@
+import { useEffect, useEffectEvent } from 'react';
+import { getMaxScrollX, getMaxScrollY, type GridLayout } from '../geometry/gridLayout';
+import { constrainScroll } from './scrollAnimations';
+import { useViewport } from './useViewport';
+
+/** Scrolls back when the project shrinks. A change on one axis does not interrupt the other. */
+export function useScrollLimits(layout: GridLayout): void {
+  const { scrollX, scrollY, barWidth } = useViewport();
+
+  const constrainScrollX = useEffectEvent(() => {
+    constrainScroll(scrollX, getMaxScrollX(layout, barWidth.get()));
+  });
+  const constrainScrollY = useEffectEvent(() => {
+    constrainScroll(scrollY, getMaxScrollY(layout));
+  });
+
+  useEffect(() => constrainScrollX(), [layout.barCount]);
+  useEffect(() => constrainScrollY(), [layout.trackCount, layout.viewportHeight]);
+}
