@@ -7,7 +7,7 @@ import type { GridScale } from './dragTargets';
 import { getBarsPerCell } from './zoom';
 
 const ALL_BARS: BarRange = { startBar: 0, endBar: MAX_BAR_COUNT };
-export const BLOCK_MARGIN = 2;
+const BLOCK_MARGIN = 2;
 const REGULAR_SHAPE = { marginHorizontal: BLOCK_MARGIN, borderRadius: radii.clip };
 const NARROW_SHAPE = { marginHorizontal: 1, borderRadius: 6 };
 

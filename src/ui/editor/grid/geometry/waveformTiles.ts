@@ -3,7 +3,7 @@ import { WAVEFORM_BAR_SPACING } from '../../../components/buildWaveformPath';
 import { getBarsPerTile } from './zoom';
 
 /** Its bars are fractional and count from the clip's start. */
-export interface WaveformTile extends BarRange {
+interface WaveformTile extends BarRange {
   /** A whole number of waveform columns, in points, so that adjacent tiles join evenly. */
   width: number;
 }

@@ -51,6 +51,7 @@ it.each([
   [30, 1],
   [15, 2],
   [7.6, 4],
+  [6.7, 4],
 ])('groups bars of %d points in cells of %d', (barWidth, expectedBarCount) => {
   expect(getBarsPerCell(barWidth)).toBe(expectedBarCount);
 });

@@ -7,7 +7,7 @@ const MIN_VISIBLE_BAR_COUNT = 2;
 const MAX_VISIBLE_BAR_COUNT = 32;
 /** This much of the next bar stays visible, which shows that the grid continues. */
 const NEXT_BAR_WIDTH = 9;
-const MIN_CELL_WIDTH = 27;
+const MIN_CELL_WIDTH = 26;
 const MAX_TILE_WIDTH = 256;
 
 export interface Zoom {

@@ -27,7 +27,7 @@ export function BarNumber({ barIndex, barWidth, color }: BarNumberProps) {
       color={color}
       isTabular
       maxFontSizeMultiplier={1.15}
-      style={[styles.number, isWide ? styles.wide : styles.narrow]}
+      style={[styles.number, isWide && barsPerCell === 1 ? styles.wide : styles.narrow]}
     >
       {barNumber}
     </Text>
