@@ -12,7 +12,7 @@ import { isStationary } from './tempo/stationarity';
 export const MAX_TEMPO_ANALYSIS_SECONDS = 30;
 const MIN_TEMPO_ANALYSIS_SECONDS = 2;
 
-export interface TempoEstimate {
+interface TempoEstimate {
   /** Rounded to one decimal place. */
   bpm: number;
   /** Index in `samples` of the first downbeat, assuming four beats per bar. */

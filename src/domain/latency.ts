@@ -5,7 +5,7 @@ import type { OutputRoute, Settings } from './types';
 const SPEAKER_ESTIMATE_MS = 40;
 const BLUETOOTH_ESTIMATE_MS = 200;
 
-export interface RouteLatency {
+interface RouteLatency {
   latencyMs: number;
   /** True until the route has been measured or set. */
   isEstimate: boolean;

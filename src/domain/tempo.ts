@@ -4,7 +4,7 @@ import { MAX_BPM, MIN_BPM } from './limits';
 import { parseDecimal, roundToTenth } from './numbers';
 
 const TAP_INTERVAL_COUNT = 4;
-export const TAP_RESET_SECONDS = 2;
+const TAP_RESET_SECONDS = 2;
 
 /** Returns `bpm` rounded to one decimal place. */
 export function validateBpm(bpm: number): number {

@@ -6,7 +6,7 @@ import type {
 } from '../../src/services/audioSession';
 import { createFakeEventSource } from './fakeEventSource';
 
-export interface FakeAudioSession extends AudioSession {
+interface FakeAudioSession extends AudioSession {
   permission: MicrophonePermission;
   /** The user's answer to the system prompt. */
   promptAnswer: 'granted' | 'denied';

@@ -2,7 +2,7 @@ import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 import { createSqlJsDatabase } from '../../dev/services/sqlJsDatabase';
 import type { DatabaseService } from '../../src/services/database';
 
-export interface FakeDatabaseService extends DatabaseService {
+interface FakeDatabaseService extends DatabaseService {
   /** Called before each statement. A test replaces it to observe statements or to make one fail. */
   onStatement(sql: string): void;
   /** Returns the database file. */

@@ -6,7 +6,7 @@ import type { FakeFileStore } from './fakeFileStore';
 const LOCAL_COPY_PATH = 'cache/picked/copy';
 
 /** A file outside the app. */
-export interface ExternalFile {
+interface ExternalFile {
   name: string;
   bytes: Uint8Array;
 }

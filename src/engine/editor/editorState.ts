@@ -2,10 +2,10 @@ import type { Clip, ProjectDocument } from '../../domain/types';
 import type { UndoHistory } from '../../domain/undoHistory';
 
 /** What the action bar applies to. `tapBarPosition` is fractional and relative to the clip. */
-export type SelectedItem =
+type SelectedItem =
   { kind: 'clip'; clipId: string; tapBarPosition: number } | { kind: 'loopRange' };
 
-export interface Selection {
+interface Selection {
   /** With `selectedBar`, the selected cell. Null only when the project has no tracks. */
   armedTrackId: string | null;
   selectedBar: number;
