@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { buildAudioFile, buildClip, buildDocument, buildTrack } from '../../../test/builders';
 import {
@@ -137,6 +138,16 @@ describe('a backup that was zipped again', () => {
     const { backupBytes, runRestore, services } = await createBackup([song]);
 
     const [document] = await runRestore(await zipFiles(await parseZip(backupBytes)));
+
+    expect(readAudioFiles(services, document).compare(readAudioFiles(services, song))).toBe(0);
+  });
+
+  it('restores noise, which deflate keeps in uncompressed blocks', async () => {
+    const noise = createHash('shake128', { outputLength: 180_000 }).digest();
+    const getSample = (frame) => noise.readInt16LE(2 * frame);
+    const { backupBytes, runRestore, services } = await createBackup([song], getSample);
+
+    const [document] = await runRestore(await buildZip(await parseZip(backupBytes)));
 
     expect(readAudioFiles(services, document).compare(readAudioFiles(services, song))).toBe(0);
   });

@@ -97,7 +97,7 @@ async function locateDirectory(file: ZipFile): Promise<{ byteOffset: number; byt
 
   const byteCount = tail.getUint32(offset + 12, true);
   const byteOffset = tail.getUint32(offset + 16, true);
-  if (byteOffset !== ZIP64_MARKER) return { byteOffset, byteCount };
+  if (byteOffset !== ZIP64_MARKER && byteCount !== ZIP64_MARKER) return { byteOffset, byteCount };
 
   const recordOffset = getUint64(tail, offset - ZIP64_LOCATOR_BYTE_COUNT + 8);
   const recordBytes = await file.readRange(recordOffset, ZIP64_END_RECORD_BYTE_COUNT);

@@ -19,7 +19,7 @@ interface TaskDialogProps {
 
 /** Shows a task's progress, or the cause of its failure. */
 export function TaskDialog({
-  dialog: { overlay, state, progress, cancelTask },
+  dialog: { overlay, state, progress, requestCancellation },
   title,
   subject,
   failureTitle,
@@ -46,11 +46,18 @@ export function TaskDialog({
 
   return (
     <Dialog
-      // Android's Back cancels too. The dialog stays until the task has cleaned up.
-      overlay={{ ...overlay, close: cancelTask }}
+      // Android's Back cancels too.
+      overlay={{ ...overlay, close: requestCancellation }}
       title={title}
       canBackdropDismiss={false}
-      footer={<Button variant="secondary" label="Cancel" onPress={cancelTask} />}
+      footer={
+        <Button
+          variant="secondary"
+          label="Cancel"
+          isLoading={state.status === 'cancelling'}
+          onPress={requestCancellation}
+        />
+      }
     >
       <View style={styles.statusRow}>
         <Text color="textMuted" numberOfLines={1} ellipsizeMode="middle" style={styles.subject}>

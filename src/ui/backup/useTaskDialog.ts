@@ -5,7 +5,7 @@ import { useTask } from '../hooks/useTask';
 import { showToast } from '../toast/showToast';
 
 type TaskDialogState =
-  { status: 'hidden' } | { status: 'running' } | { status: 'failed'; error: unknown };
+  { status: 'hidden' | 'running' | 'cancelling' } | { status: 'failed'; error: unknown };
 
 export type TaskDialogController = ReturnType<typeof useTaskDialog>;
 
@@ -23,6 +23,12 @@ export function useTaskDialog(onClose: () => void) {
     setState({ status: 'failed', error });
   }
 
+  /** The dialog stays until the task has cleaned up. */
+  function requestCancellation() {
+    setState({ status: 'cancelling' });
+    cancelTask();
+  }
+
   /** `task` resolves to the message of the toast that follows the dialog. Never rejects. */
   async function startTask(task: (control: TaskControl) => Promise<string>) {
     setState({ status: 'running' });
@@ -36,5 +42,5 @@ export function useTaskDialog(onClose: () => void) {
     }
   }
 
-  return { overlay, state, progress: lastProgress, startTask, cancelTask, showFailure };
+  return { overlay, state, progress: lastProgress, startTask, requestCancellation, showFailure };
 }

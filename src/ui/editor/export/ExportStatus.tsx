@@ -37,7 +37,7 @@ export function ExportStatus({ state, format, summary }: ExportStatusProps) {
         icon={TriangleAlert}
         tone="warning"
         title={CLIPPED_TITLE_BY_FORMAT[format]}
-        message="Its loudest moments will sound distorted. Lowering the level changes only this export."
+        message="Its loudest parts will sound distorted. Lowering affects only this export."
       />
     );
   }
@@ -79,7 +79,7 @@ export function ExportStatus({ state, format, summary }: ExportStatusProps) {
 
 const styles = StyleSheet.create({
   // Reserves the height of the progress bar, so that starting an export does not resize the sheet.
-  container: { justifyContent: 'center', gap: 8, minHeight: 44 },
+  container: { justifyContent: 'center', gap: 8, minHeight: 44, marginBottom: 6 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
