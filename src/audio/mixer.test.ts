@@ -8,7 +8,7 @@ import {
   FRAMES_PER_BAR,
 } from '../../test/builders';
 import { editDocument } from '../../test/editDocument';
-import { getRampSample, type GetFileSample } from '../../test/storeProject';
+import { getRampSample, type GetFileSample } from '../../test/engine/storeProject';
 import { splitClip } from '../domain/edits/clipEdits';
 import { convertBarToFrame, countFramesInBars } from '../domain/timing';
 import type { Clip, ProjectDocument, Track } from '../domain/types';

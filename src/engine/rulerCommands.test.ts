@@ -1,5 +1,5 @@
 import { buildDocument } from '../../test/builders';
-import { openTestSession } from '../../test/engineHarness';
+import { openTestSession } from '../../test/engine/engineHarness';
 import { getLoopRange } from '../domain/document';
 import { seekOnRuler, setLoopEnd, setLoopStart } from './rulerCommands';
 

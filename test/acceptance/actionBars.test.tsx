@@ -1,5 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { openProject, pressControl } from '../appHarness';
+import { openProject, pressControl } from '../ui/appHarness';
 import { buildClip, buildDocument } from '../builders';
 
 const CLIP_LABEL = 'Take 1, Track 1, bars 1 to 2';

@@ -1,8 +1,8 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
-import { advanceAudioTime, launchApp, launchAppWithProjects, pressControl } from '../appHarness';
+import { advanceAudioTime, launchApp, launchAppWithProjects, pressControl } from '../ui/appHarness';
 import { buildAudioFile, buildClip, buildDocument } from '../builders';
-import { finishTransition } from '../renderUi';
+import { finishTransition } from '../ui/renderUi';
 
 const BACKUP_BYTES = readFileSync('test/fixtures/backup-v1.zip');
 

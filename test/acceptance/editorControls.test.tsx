@@ -1,7 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { openDatabase } from '../../src/storage/database';
 import { loadDocument } from '../../src/storage/documentRepository';
-import { advanceAudioTime, openProject, pressControl, relaunchApp } from '../appHarness';
+import { advanceAudioTime, openProject, pressControl, relaunchApp } from '../ui/appHarness';
 import { buildClip, buildDocument } from '../builders';
 import { createFakeDatabaseService } from '../fakes/fakeDatabase';
 

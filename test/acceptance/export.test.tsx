@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { advanceAudioTime, openProject, pressControl, relaunchApp } from '../appHarness';
+import { advanceAudioTime, openProject, pressControl, relaunchApp } from '../ui/appHarness';
 import { buildAudioFile, buildClip, buildDocument, buildTrack, buildTracks } from '../builders';
-import { finishTransition } from '../renderUi';
+import { finishTransition } from '../ui/renderUi';
 import { parseWav } from '../wav';
 import { parseZip } from '../zip';
 

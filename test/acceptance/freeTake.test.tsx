@@ -1,10 +1,10 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { AppError } from '../../src/domain/errors';
-import { advanceAudioTime, launchApp, pressControl } from '../appHarness';
-import { performAccessibilityAction } from '../gridGestures';
-import { findPeak } from '../playbackHarness';
-import { finishTransition } from '../renderUi';
-import { dragMarker } from '../sheetHarness';
+import { advanceAudioTime, launchApp, pressControl } from '../ui/appHarness';
+import { performAccessibilityAction } from '../ui/gestures';
+import { findPeak } from '../engine/playbackHarness';
+import { finishTransition } from '../ui/renderUi';
+import { dragMarker } from '../ui/sheetHarness';
 import { synthesizeDrumPattern } from '../signals/drumPattern';
 
 /** Two bars of 2.4 s, after a short silence. */

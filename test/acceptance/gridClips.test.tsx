@@ -1,5 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { advanceAudioTime, openProject, pressControl, relaunchApp } from '../appHarness';
+import { advanceAudioTime, openProject, pressControl, relaunchApp } from '../ui/appHarness';
 import { buildAudioFile, buildClip, buildDocument } from '../builders';
 import {
   advanceFrames,
@@ -7,7 +7,7 @@ import {
   getPlayheadOffsetBars,
   performAccessibilityAction,
   startDrag,
-} from '../gridGestures';
+} from '../ui/gestures';
 
 const CLIP_LABEL = 'Take 1, Track 1, bars 1 to 2';
 

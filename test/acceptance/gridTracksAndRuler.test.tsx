@@ -1,5 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { advanceAudioTime, openProject, pressControl } from '../appHarness';
+import { advanceAudioTime, openProject, pressControl } from '../ui/appHarness';
 import { buildAudioFile, buildClip, buildDocument, buildTracks } from '../builders';
 import type { FakeServices } from '../fakes/fakeServices';
 import {
@@ -7,8 +7,8 @@ import {
   dragOnGrid,
   getPlayheadOffsetBars,
   performAccessibilityAction,
-} from '../gridGestures';
-import { finishTransition } from '../renderUi';
+} from '../ui/gestures';
+import { finishTransition } from '../ui/renderUi';
 
 const CLIP_LABEL = 'Take 1, Track 1, bars 1 to 2';
 

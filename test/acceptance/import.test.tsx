@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createDeferred } from '../../src/engine/deferred';
-import { advanceAudioTime, openProject, pressControl } from '../appHarness';
+import { advanceAudioTime, openProject, pressControl } from '../ui/appHarness';
 import { buildAudioFile, buildClip, buildDocument } from '../builders';
-import { finishTransition } from '../renderUi';
+import { finishTransition } from '../ui/renderUi';
 import { encodeWav } from '../wav';
 
 /** 2.25 seconds, which is a little over one bar. The fake decoder reads WAV under any name. */

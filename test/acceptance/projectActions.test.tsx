@@ -1,12 +1,17 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { advanceAudioTime, launchAppWithProjects, pressControl, relaunchApp } from '../appHarness';
+import {
+  advanceAudioTime,
+  launchAppWithProjects,
+  pressControl,
+  relaunchApp,
+} from '../ui/appHarness';
 import { buildAudioFile } from '../builders';
 import {
   buildListedProject,
   finishTask,
   listRowNames,
   selectProjectAction,
-} from '../projectListHarness';
+} from '../ui/projectList';
 
 /** "Waltz" is listed first. "Riff" has a placed and an unplaced take. */
 function launchWithTwoProjects() {

@@ -1,8 +1,8 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
-import { advanceAudioTime, launchApp, launchAppWithProjects, pressControl } from '../appHarness';
+import { advanceAudioTime, launchApp, launchAppWithProjects, pressControl } from '../ui/appHarness';
 import { buildTrack } from '../builders';
 import type { FakeServices } from '../fakes/fakeServices';
-import { buildListedProject, listRowNames, selectProjectAction } from '../projectListHarness';
+import { buildListedProject, listRowNames, selectProjectAction } from '../ui/projectList';
 
 const CHORUS_SAMPLE = 1000;
 const RIFF_SAMPLE = 3000;

@@ -3,9 +3,9 @@ import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 import { AppError } from '../../src/domain/errors';
 import { openDatabase } from '../../src/storage/database';
 import { loadDocument } from '../../src/storage/documentRepository';
-import { advanceAudioTime, openProject, pressControl } from '../appHarness';
+import { advanceAudioTime, openProject, pressControl } from '../ui/appHarness';
 import { buildClip, buildDocument } from '../builders';
-import { finishTransition } from '../renderUi';
+import { finishTransition } from '../ui/renderUi';
 
 /** Long enough for the input to open, and for a stopped take to be saved. */
 const INPUT_DELAY_SECONDS = 0.3;

@@ -1,6 +1,11 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import appConfig from '../../app.json';
-import { advanceAudioTime, launchAppWithProjects, pressControl, relaunchApp } from '../appHarness';
+import {
+  advanceAudioTime,
+  launchAppWithProjects,
+  pressControl,
+  relaunchApp,
+} from '../ui/appHarness';
 import { buildAudioFile, buildClip, buildDocument } from '../builders';
 
 const CALIBRATION_SECONDS = 7;

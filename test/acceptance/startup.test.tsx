@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, pressControl, waitForStartup } from '../appHarness';
-import { openTestSession } from '../engineHarness';
+import { launchApp, pressControl, waitForStartup } from '../ui/appHarness';
+import { openTestSession } from '../engine/engineHarness';
 import { createFakeServices } from '../fakes/fakeServices';
 
 async function launchWithFailedDatabase() {

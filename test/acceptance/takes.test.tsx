@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { advanceAudioTime, launchAppWithProjects, openProject, pressControl } from '../appHarness';
+import {
+  advanceAudioTime,
+  launchAppWithProjects,
+  openProject,
+  pressControl,
+} from '../ui/appHarness';
 import { buildAudioFile, buildClip, buildDocument } from '../builders';
-import { getPlayedSample } from '../sheetHarness';
-import { getRampSample } from '../storeProject';
+import { getPlayedSample } from '../ui/sheetHarness';
+import { getRampSample } from '../engine/storeProject';
 
 const TAKE = buildAudioFile({ frames: 24_000, downbeatFrame: 3000 });
 const IMPORT = buildAudioFile({

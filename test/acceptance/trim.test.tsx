@@ -1,9 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { advanceAudioTime, launchAppWithProjects, openProject, pressControl } from '../appHarness';
+import {
+  advanceAudioTime,
+  launchAppWithProjects,
+  openProject,
+  pressControl,
+} from '../ui/appHarness';
 import { buildAudioFile, buildClip, buildDocument, FRAMES_PER_BAR } from '../builders';
-import { performAccessibilityAction } from '../gridGestures';
-import { dragMarker, getPlayedSample } from '../sheetHarness';
-import { getRampSample } from '../storeProject';
+import { performAccessibilityAction } from '../ui/gestures';
+import { dragMarker, getPlayedSample } from '../ui/sheetHarness';
+import { getRampSample } from '../engine/storeProject';
 
 const FRAMES_PER_BEAT = FRAMES_PER_BAR / 4;
 /** The sheet shows the 8 beats of the file in 322 points. */

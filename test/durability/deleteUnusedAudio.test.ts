@@ -1,6 +1,6 @@
 import { selectBar } from '../../src/engine/editor/selectionCommands';
 import { deleteUnusedAudio } from '../../src/engine/storageUsage';
-import { FAULT_MODES, runWithEachFault } from '../faultInjection';
+import { FAULT_MODES, runWithEachFault } from './faultInjection';
 import { openProjectWithAudio, STORED_DOCUMENT } from './openProjectWithAudio';
 
 async function openProjectWithPendingTake() {

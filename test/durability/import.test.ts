@@ -1,7 +1,7 @@
 import { WaveFile } from 'wavefile';
 import { listTrackClips } from '../../src/domain/document';
 import { importAudio } from '../../src/engine/import/importAudio';
-import { FAULT_MODES, runWithEachFault } from '../faultInjection';
+import { FAULT_MODES, runWithEachFault } from './faultInjection';
 import { openProjectWithAudio } from './openProjectWithAudio';
 
 const FRAME_COUNT = 40_000;

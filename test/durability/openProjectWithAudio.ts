@@ -1,5 +1,5 @@
 import { buildAudioFile, buildClip, buildDocument } from '../builders';
-import { openTestSession } from '../engineHarness';
+import { openTestSession } from '../engine/engineHarness';
 
 /** Clips use `audio-1` and `audio-2`. No clip uses `audio-3` or `audio-4`. */
 export const STORED_DOCUMENT = buildDocument({

@@ -1,7 +1,7 @@
 import { deleteProject } from '../../src/engine/projects/deleteProject';
 import { duplicateProject } from '../../src/engine/projects/duplicateProject';
 import { deleteUnusedAudio } from '../../src/engine/storageUsage';
-import { FAULT_MODES, runWithEachFault } from '../faultInjection';
+import { FAULT_MODES, runWithEachFault } from './faultInjection';
 import { openProjectWithAudio, STORED_DOCUMENT } from './openProjectWithAudio';
 
 describe.each(FAULT_MODES)('when any operation ends in a %s', (mode) => {

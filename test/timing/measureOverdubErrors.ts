@@ -3,7 +3,7 @@ import { selectCell } from '../../src/engine/editor/selectionCommands';
 import { measureRouteLatency } from '../../src/engine/recording/calibration';
 import { readAudioFrames } from '../../src/storage/audioFileReader';
 import { buildAudioFile, buildClip, buildDocument } from '../builders';
-import { openTestSession, type TestSession } from '../engineHarness';
+import { openTestSession, type TestSession } from '../engine/engineHarness';
 import { simulateDeviceTiming, type DeviceTiming } from '../fakes/deviceTiming';
 
 export const TAKE_KINDS = ['countIn', 'noCountIn', 'duringPlayback', 'negativeOffset'] as const;

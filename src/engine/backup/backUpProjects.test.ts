@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { buildAudioFile, buildClip, buildDocument } from '../../../test/builders';
-import { openTestEditor } from '../../../test/editorHarness';
-import { createTaskControlSpy, startExportHarness } from '../../../test/exportHarness';
+import { openTestEditor } from '../../../test/engine/editorHarness';
+import { createTaskControlSpy, startExportHarness } from '../../../test/engine/exportHarness';
 import { matchFailure } from '../../../test/matchFailure';
-import { actionArbitrary, runRandomAction } from '../../../test/randomEdits';
+import { actionArbitrary, runRandomAction } from '../../../test/engine/randomEdits';
 import { parseWav } from '../../../test/wav';
 import { parseZip } from '../../../test/zip';
 import { TaskCancelledError } from '../longTask';

@@ -1,5 +1,5 @@
 import { buildAudioFile, buildClip, buildDocument } from '../../../test/builders';
-import { startExportHarness } from '../../../test/exportHarness';
+import { startExportHarness } from '../../../test/engine/exportHarness';
 import { buildZip, parseZip } from '../../../test/zip';
 import { AppError } from '../../domain/errors';
 

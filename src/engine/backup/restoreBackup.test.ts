@@ -5,8 +5,8 @@ import {
   createTaskControlSpy,
   startExportHarness,
   trackLargestTransfer,
-} from '../../../test/exportHarness';
-import { FAULT_MODES, runWithEachFault } from '../../../test/faultInjection';
+} from '../../../test/engine/exportHarness';
+import { FAULT_MODES, runWithEachFault } from '../../../test/durability/faultInjection';
 import { parseWav } from '../../../test/wav';
 import { buildZip, parseZip } from '../../../test/zip';
 import { loadDocument } from '../../storage/documentRepository';

@@ -1,6 +1,6 @@
 import { buildAudioFile, buildClip, buildDocument } from '../../../test/builders';
 import { listClipRanges } from '../../../test/editDocument';
-import { openTestEditor } from '../../../test/editorHarness';
+import { openTestEditor } from '../../../test/engine/editorHarness';
 import { deleteTrack } from '../../domain/edits/trackEdits';
 import {
   copyClip,

@@ -1,4 +1,4 @@
-import { openTestEditor } from '../../../test/editorHarness';
+import { openTestEditor } from '../../../test/engine/editorHarness';
 import { dropClip } from './dropClip';
 
 it('moves the clip to the last track when trackIndex is past it', async () => {

@@ -2,8 +2,12 @@ import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { buildClip, buildDocument, buildTracks } from '../../../test/builders';
 import { listClipRanges } from '../../../test/editDocument';
-import { openTestEditor } from '../../../test/editorHarness';
-import { actionArbitrary, runRandomAction, type RandomAction } from '../../../test/randomEdits';
+import { openTestEditor } from '../../../test/engine/editorHarness';
+import {
+  actionArbitrary,
+  runRandomAction,
+  type RandomAction,
+} from '../../../test/engine/randomEdits';
 import type { ProjectDocument } from '../../domain/types';
 
 type TestEditor = Awaited<ReturnType<typeof openTestEditor>>;

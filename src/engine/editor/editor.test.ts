@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { buildAudioFile, buildClip, buildDocument } from '../../../test/builders';
-import { openTestEditor } from '../../../test/editorHarness';
+import { openTestEditor } from '../../../test/engine/editorHarness';
 import type { FakeServices } from '../../../test/fakes/fakeServices';
 import { matchFailure } from '../../../test/matchFailure';
 import { deleteClip, moveClip, setClipGain, splitClip } from '../../domain/edits/clipEdits';

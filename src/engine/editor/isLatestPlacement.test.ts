@@ -1,4 +1,4 @@
-import { openTestEditor } from '../../../test/editorHarness';
+import { openTestEditor } from '../../../test/engine/editorHarness';
 import { duplicateClip, setClipGain } from '../../domain/edits/clipEdits';
 import { isLatestPlacement } from './isLatestPlacement';
 

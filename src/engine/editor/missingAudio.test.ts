@@ -1,5 +1,5 @@
 import { buildAudioFile, buildDocument } from '../../../test/builders';
-import { openTestSession } from '../../../test/engineHarness';
+import { openTestSession } from '../../../test/engine/engineHarness';
 import { detectMissingAudio } from './missingAudio';
 
 it('marks only the audio files that are not on disk as missing', async () => {

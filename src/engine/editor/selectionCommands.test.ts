@@ -1,5 +1,5 @@
 import { buildDocument, buildTracks } from '../../../test/builders';
-import { openTestEditor } from '../../../test/editorHarness';
+import { openTestEditor } from '../../../test/engine/editorHarness';
 import { deleteClip } from '../../domain/edits/clipEdits';
 import { setBarCount } from '../../domain/edits/projectEdits';
 import { deleteTrack } from '../../domain/edits/trackEdits';

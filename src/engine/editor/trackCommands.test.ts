@@ -1,5 +1,5 @@
 import { buildClip, buildDocument, buildTrack } from '../../../test/builders';
-import { openTestEditor } from '../../../test/editorHarness';
+import { openTestEditor } from '../../../test/engine/editorHarness';
 import { selectBar } from './selectionCommands';
 import { addArmedTrack, armNewLayer, toggleTrackFlag } from './trackCommands';
 

@@ -1,5 +1,5 @@
 import { buildAudioFile, buildClip } from '../../../test/builders';
-import { openTestEditor } from '../../../test/editorHarness';
+import { openTestEditor } from '../../../test/engine/editorHarness';
 import { deleteClip, moveClip, shiftAudioFile } from '../../domain/edits/clipEdits';
 import { placeClip } from '../../domain/edits/placement';
 import { setBarCount, setBpm, setLoopRange } from '../../domain/edits/projectEdits';

@@ -6,7 +6,7 @@ import {
   buildTrack,
   FRAMES_PER_BAR,
 } from '../../../test/builders';
-import { startExportHarness } from '../../../test/exportHarness';
+import { startExportHarness } from '../../../test/engine/exportHarness';
 import { parseWav } from '../../../test/wav';
 import { parseZip } from '../../../test/zip';
 

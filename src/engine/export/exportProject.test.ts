@@ -9,9 +9,9 @@ import {
   createTaskControlSpy,
   startExportHarness,
   trackLargestTransfer,
-} from '../../../test/exportHarness';
+} from '../../../test/engine/exportHarness';
 import { matchFailure } from '../../../test/matchFailure';
-import { getRampSample } from '../../../test/storeProject';
+import { getRampSample } from '../../../test/engine/storeProject';
 import { parseWav } from '../../../test/wav';
 import { TaskCancelledError } from '../longTask';
 

@@ -5,7 +5,7 @@ import {
   buildTrack,
   buildTracks,
 } from '../../../test/builders';
-import { startExportHarness } from '../../../test/exportHarness';
+import { startExportHarness } from '../../../test/engine/exportHarness';
 import { parseWav } from '../../../test/wav';
 import { parseZip } from '../../../test/zip';
 

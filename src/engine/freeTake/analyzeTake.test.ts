@@ -1,5 +1,5 @@
 import { buildAudioFile, buildDocument } from '../../../test/builders';
-import { openTestSession } from '../../../test/engineHarness';
+import { openTestSession } from '../../../test/engine/engineHarness';
 import { synthesizeDrumPattern } from '../../../test/signals/drumPattern';
 import { TaskCancelledError, type TaskControl } from '../longTask';
 import { analyzeTake } from './analyzeTake';

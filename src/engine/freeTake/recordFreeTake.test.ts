@@ -1,6 +1,6 @@
-import { openTestSession } from '../../../test/engineHarness';
+import { openTestSession } from '../../../test/engine/engineHarness';
 import { matchFailure } from '../../../test/matchFailure';
-import { findPeak } from '../../../test/playbackHarness';
+import { findPeak } from '../../../test/engine/playbackHarness';
 import { listProjectNames } from '../../storage/projectRepository';
 import { recordFreeTake } from './recordFreeTake';
 

@@ -1,7 +1,7 @@
 import { buildAudioFile, buildClip, buildDocument } from '../../../test/builders';
 import { editDocument } from '../../../test/editDocument';
-import { findPeak, openPlaybackSession, playToSeconds } from '../../../test/playbackHarness';
-import { getRampSample } from '../../../test/storeProject';
+import { findPeak, openPlaybackSession, playToSeconds } from '../../../test/engine/playbackHarness';
+import { getRampSample } from '../../../test/engine/storeProject';
 import { applyTakeTempo } from '../../domain/edits/takeTempoEdits';
 import { createTakeTempoSound } from './takeTempoSound';
 

@@ -1,5 +1,5 @@
 import { buildAudioFile } from '../../../test/builders';
-import { findPeak, openPlaybackSession } from '../../../test/playbackHarness';
+import { findPeak, openPlaybackSession } from '../../../test/engine/playbackHarness';
 import type { FrameRange } from '../../domain/types';
 import { createAudioFileSound } from './audition';
 

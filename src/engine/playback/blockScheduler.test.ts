@@ -7,7 +7,7 @@ import {
   findPeak,
   openPlaybackSession,
   playToSeconds,
-} from '../../../test/playbackHarness';
+} from '../../../test/engine/playbackHarness';
 import { toggleTrackFlag } from '../editor/trackCommands';
 
 function delayReads({ fileStore, clock }: FakeServices, delayMs: number) {

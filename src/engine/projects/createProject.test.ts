@@ -1,4 +1,4 @@
-import { startTestEngine } from '../../../test/engineHarness';
+import { startTestEngine } from '../../../test/engine/engineHarness';
 import { loadDocument } from '../../storage/documentRepository';
 import type { Engine } from '../engine';
 import { createProject } from './createProject';

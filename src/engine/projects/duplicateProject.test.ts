@@ -1,5 +1,5 @@
 import { buildAudioFile, buildClip, buildDocument } from '../../../test/builders';
-import { openTestSession } from '../../../test/engineHarness';
+import { openTestSession } from '../../../test/engine/engineHarness';
 import { matchFailure } from '../../../test/matchFailure';
 import { loadDocument } from '../../storage/documentRepository';
 import { loadPeaks } from '../../storage/peaksRepository';

@@ -1,4 +1,4 @@
-import { startTestEngine } from '../../../test/engineHarness';
+import { startTestEngine } from '../../../test/engine/engineHarness';
 import { createProject } from './createProject';
 import { renameStoredProject } from './renameStoredProject';
 

@@ -1,5 +1,5 @@
 import { buildClip, buildDocument, buildTracks } from '../../../test/builders';
-import { openTestEditor } from '../../../test/editorHarness';
+import { openTestEditor } from '../../../test/engine/editorHarness';
 import type { Clip } from '../../domain/types';
 import { loadThumbnail } from './projectQueries';
 

@@ -1,5 +1,5 @@
 import { buildClip, buildDocument, buildTrack, FRAMES_PER_BAR } from '../../../test/builders';
-import { openTestEditor } from '../../../test/editorHarness';
+import { openTestEditor } from '../../../test/engine/editorHarness';
 import { matchFailure } from '../../../test/matchFailure';
 import { loadProjectSound } from './projectSound';
 

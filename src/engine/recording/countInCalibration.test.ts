@@ -1,4 +1,4 @@
-import { openRecordingSession, type RecordingSession } from '../../../test/recordingSession';
+import { openRecordingSession, type RecordingSession } from '../../../test/engine/recordingHarness';
 import { PERCUSSION_MODELS, synthesizePercussion } from '../../../test/signals/percussion';
 
 /** The microphone picks up the speaker 85 ms late, which is 45 ms more than the estimate. */

@@ -1,4 +1,4 @@
-import { openRecordingSession } from '../../../test/recordingSession';
+import { openRecordingSession } from '../../../test/engine/recordingHarness';
 
 /** The microphone's value at the first output frame: 100 ms input delay, one block, 32 ms lead. */
 const FIRST_FRAME_SAMPLE = 1152;

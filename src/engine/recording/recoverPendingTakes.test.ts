@@ -1,6 +1,6 @@
 import { buildClip } from '../../../test/builders';
-import { startTestEngine } from '../../../test/engineHarness';
-import { openRecordingSession, type RecordingSession } from '../../../test/recordingSession';
+import { startTestEngine } from '../../../test/engine/engineHarness';
+import { openRecordingSession, type RecordingSession } from '../../../test/engine/recordingHarness';
 import { parseWav } from '../../../test/wav';
 import { listClips } from '../../domain/document';
 import { openEditor } from '../editor/editor';

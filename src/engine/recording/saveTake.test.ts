@@ -1,4 +1,4 @@
-import { NO_HELD_RESOURCES, openRecordingSession } from '../../../test/recordingSession';
+import { NO_HELD_RESOURCES, openRecordingSession } from '../../../test/engine/recordingHarness';
 
 async function recordForOneSecond() {
   const session = await openRecordingSession();

@@ -5,7 +5,7 @@ import {
   findPeak,
   openPlaybackSession,
   playToSeconds,
-} from '../../../test/playbackHarness';
+} from '../../../test/engine/playbackHarness';
 import { synthesizeClick } from '../../audio/click';
 
 const LOOPED_SONG = buildSong({ loopEnabled: true, loopStartBar: 1, loopEndBar: 3 });

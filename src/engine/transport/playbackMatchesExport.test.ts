@@ -1,6 +1,6 @@
 import { buildAudioFile, buildClip, buildTracks } from '../../../test/builders';
-import { buildSong, findPeak, playToSeconds } from '../../../test/playbackHarness';
-import { getRampSample } from '../../../test/storeProject';
+import { buildSong, findPeak, playToSeconds } from '../../../test/engine/playbackHarness';
+import { getRampSample } from '../../../test/engine/storeProject';
 import { parseWav } from '../../../test/wav';
 import { exportProject } from '../export/exportProject';
 

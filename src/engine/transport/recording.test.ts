@@ -3,7 +3,7 @@ import {
   BACKING_SAMPLE,
   NO_HELD_RESOURCES,
   openRecordingSession,
-} from '../../../test/recordingSession';
+} from '../../../test/engine/recordingHarness';
 import { parseWav } from '../../../test/wav';
 import { listClips } from '../../domain/document';
 import { selectBar } from '../editor/selectionCommands';

@@ -1,5 +1,5 @@
 import { buildClip } from '../../../test/builders';
-import { BACKING_SAMPLE, openRecordingSession } from '../../../test/recordingSession';
+import { BACKING_SAMPLE, openRecordingSession } from '../../../test/engine/recordingHarness';
 import { selectBar } from '../editor/selectionCommands';
 
 const BACKING_CLIP = buildClip({ trackId: 'track-2', lengthBars: 4 });

@@ -2,7 +2,7 @@ import {
   NO_HELD_RESOURCES,
   openRecordingSession,
   type RecordingSession,
-} from '../../../test/recordingSession';
+} from '../../../test/engine/recordingHarness';
 
 const SILENCE = {
   sampleRate: 48_000,

@@ -1,4 +1,4 @@
-import { NO_HELD_RESOURCES, openRecordingSession } from '../../../test/recordingSession';
+import { NO_HELD_RESOURCES, openRecordingSession } from '../../../test/engine/recordingHarness';
 import { AppError } from '../../domain/errors';
 
 describe('overlapping commands', () => {

@@ -1,4 +1,9 @@
-import { buildSong, findLargestStep, findPeak, playToSeconds } from '../../../test/playbackHarness';
+import {
+  buildSong,
+  findLargestStep,
+  findPeak,
+  playToSeconds,
+} from '../../../test/engine/playbackHarness';
 import { deleteClip, moveClip, setClipGain } from '../../domain/edits/clipEdits';
 import { setBeatsPerBar, setBpm, setLoopRange } from '../../domain/edits/projectEdits';
 import { addTrack, setTrackVolume } from '../../domain/edits/trackEdits';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import Share from 'lucide-react-native/icons/share';
 import { createContext, useContext } from 'react';
 import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
-import { finishTransition, renderUi } from '../../../test/renderUi';
+import { finishTransition, renderUi } from '../../../test/ui/renderUi';
 import { AppError } from '../../domain/errors';
 import { runAction } from '../messages/runAction';
 import { showToast } from '../toast/showToast';

@@ -8,15 +8,15 @@ import {
   buildTracks,
   FRAMES_PER_BAR,
 } from '../../../../test/builders';
-import { openTestEditor } from '../../../../test/editorHarness';
+import { openTestEditor } from '../../../../test/engine/editorHarness';
 import {
   advanceFrames,
   fireGestureEvent,
   getPlayheadOffsetBars,
   performAccessibilityAction,
   startDrag,
-} from '../../../../test/gridGestures';
-import { renderUi } from '../../../../test/renderUi';
+} from '../../../../test/ui/gestures';
+import { renderUi } from '../../../../test/ui/renderUi';
 import { setClipGain } from '../../../domain/edits/clipEdits';
 import { setTrackVolume } from '../../../domain/edits/trackEdits';
 import type { ProjectDocument } from '../../../domain/types';

@@ -1,9 +1,9 @@
-import type { ProjectDocument } from '../src/domain/types';
-import { openEditorSession } from '../src/engine/editorSession';
-import { startEngine } from '../src/engine/engine';
-import type { StopEvent } from '../src/engine/transport/transportState';
-import { buildDocument } from './builders';
-import { createFakeServices, type FakeServices } from './fakes/fakeServices';
+import type { ProjectDocument } from '../../src/domain/types';
+import { openEditorSession } from '../../src/engine/editorSession';
+import { startEngine } from '../../src/engine/engine';
+import type { StopEvent } from '../../src/engine/transport/transportState';
+import { buildDocument } from '../builders';
+import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { storeProject, type GetFileSample } from './storeProject';
 
 /** Starts the real engine. With the `services` of an earlier engine, it is a relaunch after a kill. */

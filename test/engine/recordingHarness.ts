@@ -1,7 +1,7 @@
-import { listTrackClips } from '../src/domain/document';
-import { readAudioFrames } from '../src/storage/audioFileReader';
-import { listPendingTakes } from '../src/storage/pendingTakeRepository';
-import { buildDocument } from './builders';
+import { listTrackClips } from '../../src/domain/document';
+import { readAudioFrames } from '../../src/storage/audioFileReader';
+import { listPendingTakes } from '../../src/storage/pendingTakeRepository';
+import { buildDocument } from '../builders';
 import { openTestSession } from './engineHarness';
 
 /** The 16-bit value of every frame of the files that a recording session starts with. */

@@ -1,10 +1,10 @@
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
-import { App } from '../src/App';
-import type { ProjectDocument } from '../src/domain/types';
-import { openDatabase } from '../src/storage/database';
-import { createFakeServices, type FakeServices } from './fakes/fakeServices';
+import { App } from '../../src/App';
+import type { ProjectDocument } from '../../src/domain/types';
+import { openDatabase } from '../../src/storage/database';
+import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { finishTransition, PhoneSafeArea } from './renderUi';
-import { storeProject, type GetFileSample } from './storeProject';
+import { storeProject, type GetFileSample } from '../engine/storeProject';
 
 // Jest's timers drive the interface's animations. The fake clock drives the engine.
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });

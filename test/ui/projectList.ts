@@ -1,9 +1,9 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
-import type { ProjectDocument } from '../src/domain/types';
-import { copyDocumentWithNewIds } from '../src/engine/projects/copyDocumentWithNewIds';
+import type { ProjectDocument } from '../../src/domain/types';
+import { copyDocumentWithNewIds } from '../../src/engine/projects/copyDocumentWithNewIds';
 import { advanceAudioTime, pressControl } from './appHarness';
-import { buildAudioFile, buildClip, buildDocument, createIdSequence } from './builders';
-import type { FakeServices } from './fakes/fakeServices';
+import { buildAudioFile, buildClip, buildDocument, createIdSequence } from '../builders';
+import type { FakeServices } from '../fakes/fakeServices';
 import { finishTransition } from './renderUi';
 
 const ROW_DETAILS_PATTERN = /BPM · \d+ bars?/;

@@ -1,11 +1,11 @@
-import type { ProjectDocument } from '../src/domain/types';
-import { backUpProjects } from '../src/engine/backup/backUpProjects';
-import { restoreBackup } from '../src/engine/backup/restoreBackup';
-import { exportProject, type ExportRequest } from '../src/engine/export/exportProject';
-import type { TaskControl } from '../src/engine/longTask';
-import { loadDocument } from '../src/storage/documentRepository';
+import type { ProjectDocument } from '../../src/domain/types';
+import { backUpProjects } from '../../src/engine/backup/backUpProjects';
+import { restoreBackup } from '../../src/engine/backup/restoreBackup';
+import { exportProject, type ExportRequest } from '../../src/engine/export/exportProject';
+import type { TaskControl } from '../../src/engine/longTask';
+import { loadDocument } from '../../src/storage/documentRepository';
 import { startTestEngine } from './engineHarness';
-import type { FakeServices } from './fakes/fakeServices';
+import type { FakeServices } from '../fakes/fakeServices';
 import { storeProject, type GetFileSample } from './storeProject';
 
 const DEFAULT_REQUEST = {

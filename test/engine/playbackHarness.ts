@@ -1,5 +1,5 @@
-import type { ProjectDocument } from '../src/domain/types';
-import { buildClip, buildDocument } from './builders';
+import type { ProjectDocument } from '../../src/domain/types';
+import { buildClip, buildDocument } from '../builders';
 import { openTestSession } from './engineHarness';
 import type { GetFileSample } from './storeProject';
 

@@ -1,7 +1,7 @@
-import type { ProjectDocument } from '../src/domain/types';
-import { openEditor } from '../src/engine/editor/editor';
-import { insertDocument, loadDocument } from '../src/storage/documentRepository';
-import { buildClip, buildDocument } from './builders';
+import type { ProjectDocument } from '../../src/domain/types';
+import { openEditor } from '../../src/engine/editor/editor';
+import { insertDocument, loadDocument } from '../../src/storage/documentRepository';
+import { buildClip, buildDocument } from '../builders';
 import { startTestEngine } from './engineHarness';
 
 /** Opens the real editor on `document`, whose rows are stored without their audio files. */

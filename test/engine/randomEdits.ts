@@ -1,20 +1,20 @@
 import fc from 'fast-check';
-import { getLoopRange, listClips } from '../src/domain/document';
-import { deleteBars, duplicateBars, insertEmptyBars } from '../src/domain/edits/barEdits';
-import * as clipEdits from '../src/domain/edits/clipEdits';
+import { getLoopRange, listClips } from '../../src/domain/document';
+import { deleteBars, duplicateBars, insertEmptyBars } from '../../src/domain/edits/barEdits';
+import * as clipEdits from '../../src/domain/edits/clipEdits';
 import {
   createAudioFileClip,
   placeClip,
   restoreUncoveredBars,
-} from '../src/domain/edits/placement';
-import * as projectEdits from '../src/domain/edits/projectEdits';
-import * as trackEdits from '../src/domain/edits/trackEdits';
-import { resizeClip, trimClip } from '../src/domain/edits/trimEdits';
-import { AppError } from '../src/domain/errors';
-import type { Cell, Clip, CreateId, ProjectDocument } from '../src/domain/types';
-import type { Editor } from '../src/engine/editor/editor';
-import { toggleTrackFlag } from '../src/engine/editor/trackCommands';
-import { FRAMES_PER_BAR } from './builders';
+} from '../../src/domain/edits/placement';
+import * as projectEdits from '../../src/domain/edits/projectEdits';
+import * as trackEdits from '../../src/domain/edits/trackEdits';
+import { resizeClip, trimClip } from '../../src/domain/edits/trimEdits';
+import { AppError } from '../../src/domain/errors';
+import type { Cell, Clip, CreateId, ProjectDocument } from '../../src/domain/types';
+import type { Editor } from '../../src/engine/editor/editor';
+import { toggleTrackFlag } from '../../src/engine/editor/trackCommands';
+import { FRAMES_PER_BAR } from '../builders';
 
 /** An index is taken modulo the length of its list. */
 interface RandomValues {

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import type { FakeServices } from './fakes/fakeServices';
+import type { FakeServices } from '../fakes/fakeServices';
 import { finishTransition } from './renderUi';
 
 /** Drags a trim handle or the downbeat marker by `translationX` points. */

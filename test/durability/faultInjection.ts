@@ -1,11 +1,11 @@
-import type { ProjectDocument } from '../src/domain/types';
-import { openEditor } from '../src/engine/editor/editor';
-import type { Engine } from '../src/engine/engine';
-import { resolveAudioFilePath } from '../src/storage/audioFilePaths';
-import { projects } from '../src/storage/schema';
-import { startTestEngine } from './engineHarness';
-import type { FakeServices } from './fakes/fakeServices';
-import { parseWav } from './wav';
+import type { ProjectDocument } from '../../src/domain/types';
+import { openEditor } from '../../src/engine/editor/editor';
+import type { Engine } from '../../src/engine/engine';
+import { resolveAudioFilePath } from '../../src/storage/audioFilePaths';
+import { projects } from '../../src/storage/schema';
+import { startTestEngine } from '../engine/engineHarness';
+import type { FakeServices } from '../fakes/fakeServices';
+import { parseWav } from '../wav';
 
 /** `fail` rejects one operation. After `kill`, no later operation reaches the storage either. */
 export const FAULT_MODES = ['fail', 'kill'] as const;

@@ -1,9 +1,9 @@
-import type { AudioFile, ProjectDocument } from '../src/domain/types';
-import type { Database } from '../src/services/database';
-import type { FileStore } from '../src/services/fileStore';
-import { openAudioFileWriter } from '../src/storage/audioFileWriter';
-import { insertDocument } from '../src/storage/documentRepository';
-import { insertPeaks } from '../src/storage/peaksRepository';
+import type { AudioFile, ProjectDocument } from '../../src/domain/types';
+import type { Database } from '../../src/services/database';
+import type { FileStore } from '../../src/services/fileStore';
+import { openAudioFileWriter } from '../../src/storage/audioFileWriter';
+import { insertDocument } from '../../src/storage/documentRepository';
+import { insertPeaks } from '../../src/storage/peaksRepository';
 
 /** Returns the 16-bit value of one frame of a file. */
 export type GetFileSample = (frame: number, audioFile: AudioFile) => number;

@@ -1,12 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { listTrackClips } from '../src/domain/document';
-import { openEditor } from '../src/engine/editor/editor';
-import { loadProjectSound } from '../src/engine/projects/projectSound';
-import { startTestEngine } from './engineHarness';
-import { createFakeDatabaseService } from './fakes/fakeDatabase';
-import { createFakeServices } from './fakes/fakeServices';
-import { parseWav } from './wav';
+import { listTrackClips } from '../../src/domain/document';
+import { openEditor } from '../../src/engine/editor/editor';
+import { loadProjectSound } from '../../src/engine/projects/projectSound';
+import { startTestEngine } from '../engine/engineHarness';
+import { createFakeDatabaseService } from '../fakes/fakeDatabase';
+import { createFakeServices } from '../fakes/fakeServices';
+import { parseWav } from '../wav';
 
 // The fixture stands for data on users' phones. Never regenerate it: see docs/storage.md.
 const FIXTURE_DIRECTORY = join(__dirname, 'fixtures', 'storage-v1');

@@ -2,9 +2,9 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, renderAsync } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { OverlayHost } from '../src/ui/components/OverlayHost';
-import { TRANSITION_MS } from '../src/ui/theme/metrics';
-import { UiProviders } from '../src/ui/UiProviders';
+import { OverlayHost } from '../../src/ui/components/OverlayHost';
+import { TRANSITION_MS } from '../../src/ui/theme/metrics';
+import { UiProviders } from '../../src/ui/UiProviders';
 
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
