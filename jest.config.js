@@ -17,7 +17,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setUpUiLibraries.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/ui/setUpUiLibraries.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
   };
