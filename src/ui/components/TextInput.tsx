@@ -16,7 +16,15 @@ export interface TextInputProps extends NativeTextInputProps {
 }
 
 /** A themed input with no frame or visible label. */
-export function TextInput({ label, value, onChangeText, style, ...inputProps }: TextInputProps) {
+export function TextInput({
+  label,
+  value,
+  selectTextOnFocus,
+  onChangeText,
+  onBlur,
+  style,
+  ...inputProps
+}: TextInputProps) {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
 
@@ -29,6 +37,10 @@ export function TextInput({ label, value, onChangeText, style, ...inputProps }: 
     setText(value);
   }
 
+  // Android applies `selectTextOnFocus` again at the first layout of a focused input. In an input
+  // that is as wide as its text, the second keystroke would then replace the first.
+  const [hasTyped, setHasTyped] = useState(false);
+
   return (
     <NativeTextInput
       aria-label={label}
@@ -39,9 +51,15 @@ export function TextInput({ label, value, onChangeText, style, ...inputProps }: 
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
       value={text}
+      selectTextOnFocus={selectTextOnFocus && !hasTyped}
       onChangeText={(nextText) => {
         setText(nextText);
+        setHasTyped(true);
         onChangeText(nextText);
+      }}
+      onBlur={(event) => {
+        setHasTyped(false);
+        onBlur?.(event);
       }}
       style={[styles.input, style]}
     />
