@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useRef, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii } from '../theme/metrics';
@@ -8,6 +8,7 @@ import { Fade } from './Fade';
 import { IconButton } from './IconButton';
 import { MenuItems } from './MenuItems';
 import { Overlay } from './Overlay';
+import { Pressable } from './Pressable';
 import type { ActionItem } from './types';
 import { useOverlay } from './useOverlay';
 
@@ -52,7 +53,7 @@ export function Menu({ label, items, isDisabled }: MenuProps) {
             role="button"
             aria-label="Close menu"
             onPress={overlay.close}
-            style={StyleSheet.absoluteFill}
+            style={styles.backdrop}
           />
           <Fade
             isVisible={position !== undefined && !overlay.isClosing}
@@ -69,6 +70,8 @@ export function Menu({ label, items, isDisabled }: MenuProps) {
 }
 
 const useStyles = createThemedStyles(({ colors, isDark }) => ({
+  // On Android, gestures pass through a view whose background is absent or fully transparent.
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: 'rgba(0, 0, 0, 0.01)' },
   popup: {
     alignSelf: 'flex-end',
     flexShrink: 1,

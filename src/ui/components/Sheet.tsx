@@ -1,12 +1,13 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, TRANSITION_MS } from '../theme/metrics';
 import { Fade } from './Fade';
 import { Overlay } from './Overlay';
+import { Pressable } from './Pressable';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import type { OverlayController } from './useOverlay';
 

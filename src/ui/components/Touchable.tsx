@@ -1,11 +1,6 @@
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { DISABLED_OPACITY, PRESSED_OPACITY } from '../theme/metrics';
+import { Pressable, type PressableProps } from './Pressable';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
   isDisabled?: boolean;

@@ -1,13 +1,12 @@
 import { useRef } from 'react';
 import {
-  Pressable,
   StyleSheet,
   type GestureResponderEvent,
-  type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import type { BarRange } from '../../../domain/types';
+import { Pressable, type PressableProps } from '../../components/Pressable';
 import { PRESSED_OPACITY } from '../../theme/metrics';
 import { useEditorState } from '../useEditorSession';
 import { getBarAtOffset } from './geometry/dragTargets';

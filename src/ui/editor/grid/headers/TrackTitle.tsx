@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Track } from '../../../../domain/types';
+import { Pressable } from '../../../components/Pressable';
 import { Text } from '../../../components/Text';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { trackColors } from '../../../theme/theme';

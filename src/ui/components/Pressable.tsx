@@ -1,0 +1,20 @@
+import {
+  Pressable as NativePressable,
+  type PressableProps as NativePressableProps,
+} from 'react-native';
+
+export interface PressableProps extends NativePressableProps {
+  onPress: () => void;
+}
+
+/**
+ * Without `onAccessibilityTap`, VoiceOver activates an element by touching its center. That touch
+ * reaches another control when the center is covered or scrolled out of the grid.
+ */
+export function Pressable(props: PressableProps) {
+  function handleAccessibilityTap() {
+    if (!props.disabled) props.onPress();
+  }
+
+  return <NativePressable {...props} onAccessibilityTap={handleAccessibilityTap} />;
+}
