@@ -1,19 +1,7 @@
-import {
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  type PropsWithChildren,
-} from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { useContext, useEffect, useLayoutEffect, type PropsWithChildren } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useBackPress } from '../hooks/useBackPress';
 import { AddOverlayCountContext } from './OverlayHost';
 import { useInitialKeyboardOverlap } from './useInitialKeyboardOverlap';
 
@@ -27,7 +15,6 @@ interface OverlayProps extends PropsWithChildren {
 /** The modal layer of a sheet, a dialog or a menu. It fills the space above the keyboard. */
 export function Overlay({ label, isClosing, onDismiss, children }: OverlayProps) {
   const addOverlayCount = useContext(AddOverlayCountContext);
-  const handleBackPress = useEffectEvent(onDismiss);
   const marginBottom = useInitialKeyboardOverlap();
 
   // Blurs an input behind the overlay before the portal mounts one that has `autoFocus`.
@@ -38,15 +25,7 @@ export function Overlay({ label, isClosing, onDismiss, children }: OverlayProps)
     return () => addOverlayCount?.(-1);
   }, [addOverlayCount]);
 
-  // Subscribes once: the newest listener runs first, so the top overlay receives Back.
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBackPress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useBackPress(onDismiss);
 
   return (
     <Portal>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
@@ -5,6 +6,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { TextInput } from '../components/TextInput';
+import { useBackPress } from '../hooks/useBackPress';
 import { runAction } from '../messages/runAction';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii } from '../theme/metrics';
@@ -18,6 +20,7 @@ const SCREEN_HEIGHT_RATIO = 0.345;
 export function NotesPanel({ onClose }: { onClose: () => void }) {
   const styles = useStyles();
   const height = useSafeAreaFrame().height * SCREEN_HEIGHT_RATIO;
+  const isScreenFocused = useIsFocused();
   const { editor } = useEditorSession();
   const savedText = useEditorState((state) => state.document.project.notes);
   const [text, setText] = useState(savedText);
@@ -36,6 +39,7 @@ export function NotesPanel({ onClose }: { onClose: () => void }) {
   }
 
   useSaveOnLeave(saveText);
+  useBackPress(() => runAction(closePanel), isScreenFocused);
   const handleDebounceTimeout = useEffectEvent(() => runAction(saveText));
   useEffect(() => {
     const timeoutId = setTimeout(() => handleDebounceTimeout(), SAVE_DEBOUNCE_MS);
