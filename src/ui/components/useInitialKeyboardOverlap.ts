@@ -11,7 +11,12 @@ export function useInitialKeyboardOverlap(): number {
   const [metrics, setMetrics] = useState(Keyboard.isVisible() ? Keyboard.metrics() : undefined);
 
   useEffect(() => {
-    const eventNames = ['keyboardWillShow', 'keyboardDidShow', 'keyboardDidHide'] as const;
+    const eventNames = [
+      'keyboardWillShow',
+      'keyboardDidShow',
+      'keyboardWillHide',
+      'keyboardDidHide',
+    ] as const;
     const subscriptions = eventNames.map((eventName) =>
       Keyboard.addListener(eventName, () => setMetrics(undefined)),
     );
