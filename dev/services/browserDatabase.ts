@@ -22,10 +22,12 @@ export async function openBrowserDatabase(): Promise<Database> {
     localStorage.setItem(STORAGE_KEY, strFromU8(databaseBytes, IS_LATIN1));
   }
 
-  return createSqlJsDatabase(sqlite, (sql) => {
-    if (isSaveQueued || /^\s*(select|pragma)/i.test(sql)) return;
-    isSaveQueued = true;
-    // Transactions are synchronous, so a microtask runs after the commit.
-    queueMicrotask(saveDatabase);
+  return createSqlJsDatabase(sqlite, {
+    onStatementStart: (sql) => {
+      if (isSaveQueued || /^\s*(select|pragma)/i.test(sql)) return;
+      isSaveQueued = true;
+      // Transactions are synchronous, so a microtask runs after the commit.
+      queueMicrotask(saveDatabase);
+    },
   });
 }

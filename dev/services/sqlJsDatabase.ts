@@ -3,24 +3,31 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 import type { Database as SqlJsDatabase, SqlValue, Statement } from 'sql.js';
 import type { Database } from '../../src/services/database';
 
+interface StatementListeners {
+  onStatementStart?: (sql: string) => void;
+  /** Not called for a statement that fails. */
+  onStatementEnd?: (sql: string, params: SqlValue[]) => void;
+}
+
 /**
  * Runs Drizzle's Expo driver on sql.js, so that the preview and the tests share the phone's driver
- * and migrations. Calls `onStatement` before each statement.
+ * and migrations.
  */
 export function createSqlJsDatabase(
   sqlite: SqlJsDatabase,
-  onStatement: (sql: string) => void,
+  { onStatementStart, onStatementEnd }: StatementListeners,
 ): Database {
   function executeStatement<Row>(
     sql: string,
     params: SqlValue[],
     readRow: (row: Statement) => Row,
   ) {
-    onStatement(sql);
+    onStatementStart?.(sql);
     const statement = sqlite.prepare(sql, params);
     try {
       const rows: Row[] = [];
       while (statement.step()) rows.push(readRow(statement));
+      onStatementEnd?.(sql, params);
       return {
         changes: sqlite.getRowsModified(),
         getAllSync: () => rows,

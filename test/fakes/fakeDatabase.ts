@@ -20,7 +20,7 @@ export function createFakeDatabaseService(initialFile = new Uint8Array()): FakeD
       const file = service.exportFile();
       sqlite?.close();
       sqlite = new sqlJs.Database(file);
-      return createSqlJsDatabase(sqlite, (sql) => service.onStatement(sql));
+      return createSqlJsDatabase(sqlite, { onStatementStart: (sql) => service.onStatement(sql) });
     },
   };
   return service;
