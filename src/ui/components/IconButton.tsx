@@ -18,6 +18,8 @@ interface IconButtonProps {
   iconSize?: number;
   isIconSolid?: boolean;
   isDisabled?: boolean;
+  /** When false, a parent cannot take over a touch that began on the button. */
+  isCancelable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,6 +33,7 @@ export function IconButton({
   iconSize = 22,
   isIconSolid,
   isDisabled,
+  isCancelable,
   style,
 }: IconButtonProps) {
   const iconColor = useTheme().colors[color];
@@ -40,6 +43,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       isDisabled={isDisabled}
+      cancelable={isCancelable}
       onPress={() => onPress()}
       style={[styles.centered, styles.touchArea, style]}
     >

@@ -9,6 +9,7 @@ import { MIN_TOUCH_SIZE, radii } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { hideToast, type ToastOptions } from './showToast';
 
+/** Its buttons keep their touch, which the library's swipe would take after 2 points of movement. */
 export function ToastCard({ message, advice, actions = [], isPersistent, isError }: ToastOptions) {
   const { colors } = useTheme();
   const styles = useStyles();
@@ -31,6 +32,7 @@ export function ToastCard({ message, advice, actions = [], isPersistent, isError
           {actions.map(({ label, onPress }) => (
             <Touchable
               key={label}
+              cancelable={false}
               style={styles.action}
               onPress={() => {
                 hideToast();
@@ -50,6 +52,7 @@ export function ToastCard({ message, advice, actions = [], isPersistent, isError
           label="Dismiss"
           color="textMuted"
           iconSize={18}
+          isCancelable={false}
           onPress={hideToast}
           style={styles.dismiss}
         />
