@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { openDatabase } from '../../src/storage/database';
 import { loadDocument } from '../../src/storage/documentRepository';
 import { advanceAudioTime, openProject, pressControl, relaunchApp } from '../ui/appHarness';
@@ -244,6 +245,29 @@ describe('Notes', () => {
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue(LYRICS);
   });
+
+  it('take the space of the tempo bar while the keyboard is open', async () => {
+    await openEmptyProject();
+    await pressMenuItem('Notes');
+    const endCoordinates = { screenX: 0, screenY: 544, width: 390, height: 300 };
+
+    await fireEventAsync(screen.getByLabelText('Notes'), 'focus');
+    await act(async () => DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates }));
+
+    expect(screen.queryByLabelText('BPM')).toBeNull();
+  });
+
+  if (Platform.OS === 'android') {
+    it("close on the system's Back, which leaves the editor open", async () => {
+      await openEmptyProject();
+      await pressMenuItem('Notes');
+
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+      expect(screen.queryByLabelText('Notes')).toBeNull();
+      expect(screen.getByLabelText('Record')).toBeOnTheScreen();
+    });
+  }
 
   it('open during a take without stopping it', async () => {
     const services = await openProject(buildDocument({ audioFiles: [], notes: LYRICS }));
