@@ -35,6 +35,15 @@ it('reads fewer bytes at the end of the file', async () => {
   expect(await fileStore.readRange(TAKE_PATH, 2, 10)).toEqual(Uint8Array.of(3, 4));
 });
 
+it("reads a range that is larger than Android's Java heap", async () => {
+  const fileBytes = Buffer.alloc(9_000_000, 'pattern');
+  await fileStore.writeRange(TAKE_PATH, 0, fileBytes);
+
+  const bytes = await fileStore.readRange(TAKE_PATH, 3, 10_000_000);
+
+  expect(fileBytes.subarray(3).equals(bytes)).toBe(true);
+});
+
 it.each(['100% done.wav', 'a%20b.wav', 'F# riff?.wav', '🎸 été.wav', '[demo] a|b^c.wav'])(
   'stores the file name %s unchanged',
   async (fileName) => {

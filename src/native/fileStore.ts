@@ -1,7 +1,19 @@
 import type * as FileSystem from 'expo-file-system';
 
+import { clampNumber } from '../domain/clamp';
 import type { FileEntry, FilePath, FileStore } from '../services/fileStore';
 import { convertPathToUri } from './fileUri';
+
+/** Android buffers each read on the Java heap, which can be smaller than an imported file. */
+const MAX_READ_BYTE_COUNT = 4 * 1024 * 1024;
+
+function readInBlocks(handle: FileSystem.FileHandle, byteCount: number): Uint8Array {
+  const bytes = new Uint8Array(byteCount);
+  for (let byteOffset = 0; byteOffset < byteCount; byteOffset += MAX_READ_BYTE_COUNT) {
+    bytes.set(handle.readBytes(Math.min(MAX_READ_BYTE_COUNT, byteCount - byteOffset)), byteOffset);
+  }
+  return bytes;
+}
 
 export function createFileStore({
   Directory,
@@ -38,7 +50,8 @@ export function createFileStore({
       const handle = file.open(FileMode.ReadOnly);
       try {
         handle.offset = byteOffset;
-        return handle.readBytes(byteCount);
+        if (byteCount <= MAX_READ_BYTE_COUNT) return handle.readBytes(byteCount);
+        return readInBlocks(handle, clampNumber(file.size - byteOffset, 0, byteCount));
       } finally {
         handle.close();
       }

@@ -2,6 +2,9 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
+/** Stands for the free space on Android's Java heap. */
+const HEAP_BYTE_COUNT = 8_000_000;
+
 class FileSystemEntry {
   protected readonly path: string;
   readonly name: string;
@@ -63,8 +66,12 @@ class File extends FileSystemEntry {
     return {
       offset: 0,
       readBytes(byteCount: number) {
+        if (byteCount > HEAP_BYTE_COUNT)
+          throw new Error(`Failed to allocate byteCount ${byteCount}`);
         const bytes = new Uint8Array(byteCount);
-        return bytes.slice(0, fs.readSync(descriptor, bytes, 0, byteCount, this.offset));
+        const readByteCount = fs.readSync(descriptor, bytes, 0, byteCount, this.offset);
+        this.offset += readByteCount;
+        return bytes.slice(0, readByteCount);
       },
       writeBytes(bytes: Uint8Array) {
         fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
