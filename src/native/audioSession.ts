@@ -81,6 +81,8 @@ export function createAudioSession(options: AudioSessionOptions): AudioSession {
         iosMode: 'default',
         // allowBluetoothHFP would reduce both directions to telephone quality.
         iosOptions: ['defaultToSpeaker', 'allowBluetoothA2DP'],
+        // By default, another app's music would resume between takes.
+        iosNotifyOthersOnDeactivation: false,
       });
       // On Android, this call is the audio focus request.
       audioManager.observeAudioInterruptions(true);
