@@ -31,6 +31,14 @@ describe('pickFile', () => {
     expect(picker.pick).toHaveBeenCalledWith({ type: ['public.audio'] });
   });
 
+  it('offers a ZIP that has the MIME type from Windows', async () => {
+    const { filePicker, picker } = createFixture();
+
+    await filePicker.pickFile('zip');
+
+    expect(picker.pick.mock.calls[0][0].type).toContain('application/x-zip-compressed');
+  });
+
   it('resolves to null when the user cancels', async () => {
     const { filePicker, picker } = createFixture();
     picker.pick.mockRejectedValue(CANCELLATION);

@@ -12,6 +12,8 @@ interface FilePickerOptions {
 
 /** The picked file's own name can hold characters that are not valid in a path. */
 const LOCAL_COPY_NAME = 'picked-file';
+/** Cloud storage gives this MIME type to a ZIP that Windows uploaded. iOS ignores MIME types. */
+const ALIASES_BY_FILE_TYPE = { audio: [], zip: ['application/x-zip-compressed'] };
 
 export function createFilePicker(options: FilePickerOptions): FilePicker {
   const { picker, fileStore, rootDirectories } = options;
@@ -36,7 +38,7 @@ export function createFilePicker(options: FilePickerOptions): FilePicker {
 
   return {
     async pickFile(fileType) {
-      const type = [picker.types[fileType]];
+      const type = [picker.types[fileType], ...ALIASES_BY_FILE_TYPE[fileType]];
       const files = await picker.pick({ type }).catch(convertCancellationToNull);
       if (!files) return null;
       const [{ uri, name, size }] = files;
