@@ -9,7 +9,7 @@ import { createFakeServices } from '../fakes/fakeServices';
 import { parseWav } from '../wav';
 
 // The fixture stands for data on users' phones. Never regenerate it: see docs/storage.md.
-const FIXTURE_DIRECTORY = join(__dirname, 'fixtures', 'storage-v1');
+const FIXTURE_DIRECTORY = 'test/fixtures/storage-v1';
 const PROJECT_ID = '474c7169-c8cc-40bc-9b5b-5ed735245272';
 const PROJECT_DIRECTORY = `documents/projects/${PROJECT_ID}`;
 const FIRST_TAKE_ID = '7d15d52c-8e47-409c-9aba-ac953166b0b8';
