@@ -1,6 +1,14 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { Platform, useWindowDimensions, View, type KeyboardTypeOptions } from 'react-native';
+import { useRef } from 'react';
+import {
+  Platform,
+  useWindowDimensions,
+  View,
+  type KeyboardTypeOptions,
+  type TextInput as NativeTextInput,
+} from 'react-native';
+import { useBlurOnKeyboardHide } from '../hooks/useBlurOnKeyboardHide';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radii } from '../theme/metrics';
 import { fontFamilies, MAX_FONT_SCALE } from '../theme/typography';
@@ -47,6 +55,8 @@ export function Stepper({
   const styles = useStyles();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const hasUnit = unit !== undefined;
+  const inputRef = useRef<NativeTextInput>(null);
+  useBlurOnKeyboardHide(inputRef);
 
   return (
     <View style={styles.stepper}>
@@ -58,6 +68,7 @@ export function Stepper({
         onPress={() => onStep(-1)}
       />
       <TextInput
+        ref={inputRef}
         label={label}
         value={text}
         onChangeText={onChangeText}

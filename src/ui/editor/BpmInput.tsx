@@ -1,7 +1,8 @@
-import { useEffect, useState, type RefObject } from 'react';
+import { useState, type RefObject } from 'react';
 import { Keyboard, Pressable, View, type TextInput as NativeTextInput } from 'react-native';
 import { Text } from '../components/Text';
 import { TextInput } from '../components/TextInput';
+import { useBlurOnKeyboardHide } from '../hooks/useBlurOnKeyboardHide';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE } from '../theme/metrics';
 import { fontFamilies } from '../theme/typography';
@@ -41,13 +42,7 @@ export function BpmInput({
 }: BpmInputProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-
-  // Android's Back hides the keyboard and leaves the input focused.
-  useEffect(() => {
-    if (!isFocused) return;
-    const subscription = Keyboard.addListener('keyboardDidHide', () => inputRef.current?.blur());
-    return () => subscription.remove();
-  }, [inputRef, isFocused]);
+  useBlurOnKeyboardHide(inputRef);
 
   function handleBlur() {
     setIsFocused(false);
