@@ -13,7 +13,10 @@ const HIT_SLOP = { top: 0, bottom: 0, left: THUMB_SIZE, right: THUMB_SIZE };
 const ACTIVE_OFFSET_X: [number, number] = [-4, 4];
 const FAIL_OFFSET_Y: [number, number] = [-8, 8];
 const ACCESSIBILITY_STEP = 0.1;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'increment', label: 'Increase' },
+  { name: 'decrement', label: 'Decrease' },
+];
 
 interface SliderProps {
   /** The accessibility label. */

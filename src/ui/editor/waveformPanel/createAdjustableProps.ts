@@ -1,6 +1,9 @@
 import type { ViewProps } from 'react-native';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'increment', label: 'Move later' },
+  { name: 'decrement', label: 'Move earlier' },
+];
 
 interface AdjustableOptions {
   label: string;
