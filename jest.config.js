@@ -1,15 +1,45 @@
-/** These packages ship ES modules, Flow or JSX. Each entry is a name prefix. */
-const transformedPackages = [
+/** Name prefixes of the packages that ship Flow, TypeScript or worklets. */
+const BABEL_PACKAGES = [
   '@expo',
-  '@gorhom',
-  '@react-native',
-  '@react-navigation',
+  '@react-native/',
   'expo',
+  'react-native/',
+  'react-native-awesome-slider',
+  'react-native-gesture-handler/src',
+];
+
+/** Name prefixes of the packages that only ship ES modules or JSX. Babel is too slow for them. */
+const ES_MODULE_PACKAGES = [
+  '@gorhom',
+  '@react-navigation',
   'immer',
   'lucide-react-native',
-  'react-native',
+  'react-native-reanimated',
+  'react-native-toast-message',
+  'react-native-worklets',
   'standard-navigation',
 ];
+
+/** Jest's sandbox makes each lookup of a global slow. These become variables of each module. */
+const sandboxInjectedGlobals = [
+  'Array',
+  'Error',
+  'Float32Array',
+  'Int16Array',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Promise',
+  'Set',
+  'Uint8Array',
+];
+
+/** Compiles as Metro does for Hermes, which needs fewer Babel plugins than the default. */
+function createBabelTransform(platform) {
+  const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform };
+  return { '\\.[jt]sx?$': ['babel-jest', { caller }] };
+}
 
 function createPhoneProject(platform) {
   return {
@@ -18,13 +48,22 @@ function createPhoneProject(platform) {
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/ui/setUpUiLibraries.ts'],
-    transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
+    transform: {
+      [`/node_modules/(${ES_MODULE_PACKAGES.join('|')}).*\\.m?js$`]:
+        '<rootDir>/test/transformEsModule.js',
+      ...createBabelTransform(platform),
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${[...BABEL_PACKAGES, ...ES_MODULE_PACKAGES].join('|')})`,
+    ],
+    sandboxInjectedGlobals,
   };
 }
 
 /** `*.test.ts` files run on plain Node. `*.test.tsx` files render, once per phone platform. */
 module.exports = {
+  // The default leaves a core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   // The first render in a file also loads React Native's lazy modules.
   testTimeout: 60_000,
   projects: [
@@ -32,6 +71,8 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],
+      transform: createBabelTransform('ios'),
+      sandboxInjectedGlobals,
     },
     createPhoneProject('ios'),
     createPhoneProject('android'),

@@ -52,7 +52,7 @@ it.each([
 
     const output = resampleSignal(tone, sampleRate, outputSampleRate);
 
-    const error = expectedSamples.map((expected, frame) => output[frame] - expected);
+    const error = expectedSamples.map((expectedSample, frame) => output[frame] - expectedSample);
     expect(computeRelativeLevelDb(trimEdges(error), tone)).toBeLessThan(-70);
   },
 );

@@ -44,9 +44,7 @@ it('clamps the metronome volume to full scale', async () => {
 
 it('changes nothing when the save fails', async () => {
   const { store, updateSettings, databaseService } = await openSettings();
-  databaseService.onStatement = (sql) => {
-    if (sql === 'commit') throw new Error('disk I/O error');
-  };
+  databaseService.failStatements(/^commit$/);
 
   expect(() => updateSettings({ defaultBpm: 90 })).toThrow(
     matchFailure({ code: 'databaseWriteFailed' }),

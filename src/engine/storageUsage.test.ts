@@ -75,9 +75,7 @@ describe('deleteUnusedAudio', () => {
 
   it('deletes no file when the rows cannot be deleted', async () => {
     const { engine, services } = await setUpStorage();
-    services.database.onStatement = (sql) => {
-      if (sql.startsWith('delete')) throw new Error('disk I/O error');
-    };
+    services.database.failStatements(/^delete/);
 
     const deletion = deleteUnusedAudio(engine);
 

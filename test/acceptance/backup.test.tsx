@@ -1,7 +1,15 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
-import { advanceAudioTime, launchApp, launchAppWithProjects, pressControl } from '../ui/appHarness';
 import { buildAudioFile, buildClip, buildDocument } from '../builders';
+import {
+  advanceAudioTime,
+  finishTask,
+  launchApp,
+  launchAppWithProjects,
+  pressAndFinishTask,
+  pressControl,
+  pressMenuItem,
+} from '../ui/appHarness';
 import { finishTransition } from '../ui/renderUi';
 
 const BACKUP_BYTES = readFileSync('test/fixtures/backup-v1.zip');
@@ -11,15 +19,9 @@ const documents = [
   buildDocument({ id: 'project-2', name: 'Idea 2', tracks: [], audioFiles: [] }),
 ];
 
-async function pressAndFinishTask(services, controlName) {
-  await pressControl(controlName);
-  await advanceAudioTime(services, 0);
-  await finishTransition();
-}
-
 async function runMenuCommand(services, commandName) {
-  await pressControl('More');
-  await pressAndFinishTask(services, commandName);
+  await pressMenuItem(commandName);
+  await finishTask(services);
 }
 
 async function restoreFile(services, bytes) {

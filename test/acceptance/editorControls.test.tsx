@@ -2,20 +2,22 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { openDatabase } from '../../src/storage/database';
 import { loadDocument } from '../../src/storage/documentRepository';
-import { advanceAudioTime, openProject, pressControl, relaunchApp } from '../ui/appHarness';
 import { buildClip, buildDocument } from '../builders';
 import { createFakeDatabaseService } from '../fakes/fakeDatabase';
+import {
+  advanceAudioTime,
+  openProject,
+  pressControl,
+  pressMenuItem,
+  relaunchApp,
+  submitText,
+  typeText,
+} from '../ui/appHarness';
 
 const LYRICS = 'Capo 2 · Am F C G\nLeft the kettle singing';
 
 const openEmptyProject = () => openProject(buildDocument({ audioFiles: [], countInOn: false }));
 const openProjectWithClip = () => openProject(buildDocument({ clips: [buildClip()] }));
-const typeText = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
-
-async function enterBpm(text) {
-  await typeText('BPM', text);
-  await fireEventAsync(screen.getByLabelText('BPM'), 'blur');
-}
 
 async function tapTempo(services, tapCount, intervalSeconds) {
   for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) {
@@ -24,18 +26,13 @@ async function tapTempo(services, tapCount, intervalSeconds) {
   }
 }
 
-async function pressMenuItem(label) {
-  await pressControl('More');
-  await pressControl(label);
-}
-
 /** Reads a copy of the database file: what a process that is killed now would leave. */
 async function loadSavedProject(services) {
   const database = await openDatabase(createFakeDatabaseService(services.database.exportFile()));
   return loadDocument(database, 'project-1').project;
 }
 
-describe('Tap tempo', () => {
+describe('Acceptance check 4: Tap tempo', () => {
   it('reads 120 BPM after five taps half a second apart', async () => {
     const services = await openProject(buildDocument({ audioFiles: [], bpm: 90 }));
 
@@ -69,7 +66,7 @@ describe('the BPM field', () => {
   it('accepts a decimal comma', async () => {
     await openEmptyProject();
 
-    await enterBpm('97,5');
+    await submitText('BPM', '97,5');
 
     expect(screen.getByLabelText('BPM')).toHaveDisplayValue('97.5');
   });
@@ -77,7 +74,7 @@ describe('the BPM field', () => {
   it('refuses a tempo outside the range', async () => {
     await openEmptyProject();
 
-    await enterBpm('412');
+    await submitText('BPM', '412');
 
     expect(screen.getByText('Pick a tempo from 30 to 300')).toBeOnTheScreen();
     expect(screen.getByLabelText('BPM')).toHaveDisplayValue('120');
@@ -104,18 +101,16 @@ describe('the BPM field', () => {
   it('warns when clips were recorded at another tempo', async () => {
     await openProjectWithClip();
 
-    await enterBpm('100');
+    await submitText('BPM', '100');
 
     expect(screen.getByText(/recorded at 120 BPM/)).toBeOnTheScreen();
   });
 
   it('keeps the tempo when the change cannot be saved', async () => {
     const services = await openEmptyProject();
-    services.database.onStatement = (sql) => {
-      if (sql.includes('"projects"')) throw new Error('database or disk is full');
-    };
+    services.database.failStatements(/"projects"/);
 
-    await enterBpm('100');
+    await submitText('BPM', '100');
 
     expect(screen.getByText(/^Couldn't save that change/)).toBeOnTheScreen();
     expect(screen.getByLabelText('BPM')).toHaveDisplayValue('120');
@@ -135,7 +130,7 @@ describe('the top bar', () => {
 
   it('redoes an undone edit', async () => {
     await openEmptyProject();
-    await enterBpm('100');
+    await submitText('BPM', '100');
     await pressControl('Undo');
 
     await pressControl('Redo');
@@ -153,10 +148,10 @@ describe('the top bar', () => {
   });
 });
 
-describe('Persistence', () => {
+describe('Acceptance check 11: Persistence', () => {
   it('keeps the tracks, clips, volumes and tempo over a relaunch', async () => {
     const services = await openEmptyProject();
-    await enterBpm('96');
+    await submitText('BPM', '96');
     await pressControl('Add track');
     await fireEventAsync(screen.getByLabelText('Track 3 volume'), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
@@ -237,9 +232,7 @@ describe('Notes', () => {
     const services = await openEmptyProject();
     await pressMenuItem('Notes');
     await typeText('Notes', LYRICS);
-    services.database.onStatement = (sql) => {
-      if (sql.includes('"projects"')) throw new Error('database or disk is full');
-    };
+    services.database.failStatements(/"projects"/);
 
     await pressControl('Close notes');
 

@@ -1,7 +1,14 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { advanceAudioTime, openProject, pressControl, relaunchApp } from '../ui/appHarness';
 import { buildAudioFile, buildClip, buildDocument, buildTrack, buildTracks } from '../builders';
-import { finishTransition } from '../ui/renderUi';
+import {
+  advanceAudioTime,
+  openProject,
+  pressAndFinishTask,
+  pressControl,
+  pressMenuItem,
+  relaunchApp,
+  typeText,
+} from '../ui/appHarness';
 import { parseWav } from '../wav';
 import { parseZip } from '../zip';
 
@@ -18,8 +25,7 @@ function buildSong({ tracks = buildTracks(2), ...overrides } = {}) {
 
 async function openExportSheet(document = buildSong(), sample = 1000) {
   const services = await openProject(document, () => sample);
-  await pressControl('More');
-  await pressControl('Export');
+  await pressMenuItem('Export');
   return services;
 }
 
@@ -27,21 +33,15 @@ async function selectOption(name) {
   await fireEventAsync.press(screen.getByRole('radio', { name }));
 }
 
-async function pressAndFinishExport(services, controlName = 'Export and share') {
-  await pressControl(controlName);
-  await advanceAudioTime(services, 0);
-  await finishTransition();
-}
-
 function parseSharedWav(services) {
   return parseWav(services.shareSheet.sharedFiles[0].bytes);
 }
 
-describe('Export', () => {
+describe('Acceptance check 9: Export', () => {
   it('shares 16 bars at 120 BPM as a 32-second WAV at the sample rate of the project', async () => {
     const services = await openExportSheet(buildSong({ barCount: 16 }));
 
-    await pressAndFinishExport(services);
+    await pressAndFinishTask(services, 'Export and share');
 
     const { durationSeconds, sampleRate, bitDepth } = parseSharedWav(services);
     expect([durationSeconds, sampleRate, bitDepth]).toEqual([32, 48_000, 16]);
@@ -49,11 +49,11 @@ describe('Export', () => {
 
   it('uses the chosen name, range and bit depth', async () => {
     const services = await openExportSheet();
-    await fireEventAsync.changeText(screen.getByLabelText('File name'), '6/8 idea.wav');
+    await typeText('File name', '6/8 idea.wav');
     await selectOption('To last clip');
     await selectOption('24-bit');
 
-    await pressAndFinishExport(services);
+    await pressAndFinishTask(services, 'Export and share');
 
     expect(services.shareSheet.sharedFiles[0].name).toBe('6-8 idea.wav');
     expect(parseSharedWav(services)).toMatchObject({ durationSeconds: 2, bitDepth: 24 });
@@ -69,7 +69,7 @@ describe('Export', () => {
 
   it('shares the same file again from the Saved toast', async () => {
     const services = await openExportSheet();
-    await pressAndFinishExport(services);
+    await pressAndFinishTask(services, 'Export and share');
 
     await pressControl('Share again');
 
@@ -95,21 +95,21 @@ describe('Export', () => {
   it('names a lack of space, and succeeds on Retry once there is enough', async () => {
     const services = await openExportSheet();
     services.fileStore.freeByteCount = 1_000_000;
-    await pressAndFinishExport(services);
+    await pressAndFinishTask(services, 'Export and share');
     expect(screen.getByText(/needs 6.5 MB of free space/)).toBeOnTheScreen();
     services.fileStore.freeByteCount = 10_000_000;
 
-    await pressAndFinishExport(services, 'Retry');
+    await pressAndFinishTask(services, 'Retry');
 
     expect(services.shareSheet.sharedFiles).toHaveLength(1);
   });
 
   it('exports an empty project only after a confirmation', async () => {
     const services = await openExportSheet(buildSong({ clips: [] }));
-    await pressAndFinishExport(services);
+    await pressAndFinishTask(services, 'Export and share');
     expect(services.shareSheet.sharedFiles).toEqual([]);
 
-    await pressAndFinishExport(services, 'Export anyway');
+    await pressAndFinishTask(services, 'Export anyway');
 
     expect(parseSharedWav(services).durationSeconds).toBe(8);
   });
@@ -125,15 +125,14 @@ describe('Export', () => {
     await relaunchApp(services);
     await pressControl('Idea 1');
 
-    await pressControl('More');
-    await pressControl('Export');
+    await pressMenuItem('Export');
 
     const expectedText = 'Missing audio: Take 1 Muted: Bass Silenced by solo: Hum';
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });
 
-describe('Track volume', () => {
+describe('Acceptance check 8: Track volume', () => {
   it('keeps a track at volume 0 out of the WAV', async () => {
     const document = buildSong({
       tracks: [buildTrack(), buildTrack({ order: 1, volume: 0 })],
@@ -141,7 +140,7 @@ describe('Track volume', () => {
     });
     const services = await openExportSheet(document);
 
-    await pressAndFinishExport(services);
+    await pressAndFinishTask(services, 'Export and share');
 
     const [samples] = parseSharedWav(services).channels;
     expect(new Set(samples.subarray(0, 4800))).toEqual(new Set([1000]));
@@ -155,10 +154,10 @@ describe('A mix that clips', () => {
     ['Lower the level', 29_205],
   ])('is shared only after %s, with a peak of %d', async (controlName, expectedPeak) => {
     const services = await openExportSheet(buildSong(), 30_000);
-    await pressAndFinishExport(services);
+    await pressAndFinishTask(services, 'Export and share');
     expect(screen.getByText('The mix clipped')).toBeOnTheScreen();
 
-    await pressAndFinishExport(services, controlName);
+    await pressAndFinishTask(services, controlName);
 
     expect(services.shareSheet.sharedFiles).toHaveLength(1);
     expect(parseSharedWav(services).channels[0][0]).toBe(expectedPeak);
@@ -173,7 +172,7 @@ describe('Export as', () => {
     const services = await openExportSheet();
     await selectOption(optionName);
 
-    await pressAndFinishExport(services);
+    await pressAndFinishTask(services, 'Export and share');
 
     const [{ name, bytes }] = services.shareSheet.sharedFiles;
     expect(name).toBe(expectedName);

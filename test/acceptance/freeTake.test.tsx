@@ -1,11 +1,9 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AppError } from '../../src/domain/errors';
-import { advanceAudioTime, launchApp, pressControl } from '../ui/appHarness';
-import { performAccessibilityAction } from '../ui/gestures';
-import { findPeak } from '../engine/playbackHarness';
-import { finishTransition } from '../ui/renderUi';
-import { dragMarker } from '../ui/sheetHarness';
 import { synthesizeDrumPattern } from '../signals/drumPattern';
+import { findPeak } from '../signals/signalMath';
+import { advanceAudioTime, finishTask, launchApp, pressControl, typeText } from '../ui/appHarness';
+import { dragMarker, performAccessibilityAction } from '../ui/gestures';
 
 /** Two bars of 2.4 s, after a short silence. */
 const DRUMS = synthesizeDrumPattern({
@@ -26,8 +24,7 @@ async function startFreeTake(durationSeconds: number) {
 async function endFreeTake(services, controlName = 'Stop recording') {
   await pressControl(controlName);
   await advanceAudioTime(services, 0.4);
-  await advanceAudioTime(services, 0);
-  await finishTransition();
+  await finishTask(services);
 }
 
 /** A take under 2 s is too short to have a pulse. */
@@ -36,8 +33,6 @@ async function recordFreeTake(durationSeconds: number) {
   await endFreeTake(services);
   return services;
 }
-
-const typeTempo = (text: string) => fireEventAsync.changeText(screen.getByLabelText('Tempo'), text);
 
 it('suggests the tempo of the take', async () => {
   await recordFreeTake(5);
@@ -70,7 +65,7 @@ it('adds the click to a playing take as soon as it has a tempo', async () => {
   await pressControl('Play take');
   await advanceAudioTime(services, 0.1);
 
-  await typeTempo('240');
+  await typeText('Tempo', '240');
   await advanceAudioTime(services, 0.4);
 
   expect(findPeak(services.audioOutput.renderFrames(0, 2 * 48_000))).toBeGreaterThan(0.1);
@@ -78,7 +73,7 @@ it('adds the click to a playing take as soon as it has a tempo', async () => {
 
 it('returns to the same tempo after halving and doubling', async () => {
   await recordFreeTake(1);
-  await typeTempo('97,5');
+  await typeText('Tempo', '97,5');
   await pressControl('½×');
   expect(screen.getByText('Use 48.8 BPM')).toBeOnTheScreen();
 
@@ -90,7 +85,7 @@ it('returns to the same tempo after halving and doubling', async () => {
 it('refuses a typed tempo that is out of range', async () => {
   await recordFreeTake(1);
 
-  await typeTempo('412');
+  await typeText('Tempo', '412');
 
   expect(screen.getByText('Pick a tempo from 30 to 300')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Use tempo' })).toBeDisabled();
@@ -99,7 +94,7 @@ it('refuses a typed tempo that is out of range', async () => {
 describe('accepting 240 BPM for 1.3 s of sound', () => {
   async function recordAndTypeTempo() {
     await recordFreeTake(1.7);
-    await typeTempo('240');
+    await typeText('Tempo', '240');
   }
 
   it('sets the tempo and gives the take the bars that it needs, with no warning', async () => {
@@ -142,7 +137,7 @@ describe('accepting 240 BPM for 1.3 s of sound', () => {
 
 it('keeps the take as it is on Skip', async () => {
   await recordFreeTake(1.7);
-  await typeTempo('240');
+  await typeText('Tempo', '240');
 
   await pressControl('Skip');
 

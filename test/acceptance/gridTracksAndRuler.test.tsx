@@ -1,14 +1,9 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { advanceAudioTime, openProject, pressControl } from '../ui/appHarness';
 import { buildAudioFile, buildClip, buildDocument, buildTracks } from '../builders';
 import type { FakeServices } from '../fakes/fakeServices';
-import {
-  advanceFrames,
-  dragOnGrid,
-  getPlayheadOffsetBars,
-  performAccessibilityAction,
-} from '../ui/gestures';
-import { finishTransition } from '../ui/renderUi';
+import { advanceAudioTime, openProject, pressControl, pressRowAction } from '../ui/appHarness';
+import { advanceFrames, dragOnGrid, performAccessibilityAction } from '../ui/gestures';
+import { getPlayheadOffsetBars } from '../ui/gridQueries';
 
 const CLIP_LABEL = 'Take 1, Track 1, bars 1 to 2';
 
@@ -16,7 +11,7 @@ function openEmptyProject(overrides = {}) {
   return openProject(buildDocument({ audioFiles: [], metronomeOn: false, ...overrides }));
 }
 
-async function playFor(services: FakeServices, durationSeconds: number) {
+async function advancePlayback(services: FakeServices, durationSeconds: number) {
   await advanceAudioTime(services, durationSeconds);
   await advanceFrames(400);
 }
@@ -27,22 +22,16 @@ function listTrackNames() {
     .map((button) => button.props.accessibilityLabel.replace('Arm ', ''));
 }
 
-async function chooseTrackAction(trackName: string, actionLabel: string) {
-  await fireEventAsync(screen.getByText(trackName), 'longPress');
-  await finishTransition();
-  await pressControl(actionLabel);
-}
-
-describe('Loop playback', () => {
+describe('Acceptance check 7: Loop playback', () => {
   it('cycles the playhead through bars 3 and 4 without leaving them', async () => {
     const services = await openEmptyProject();
     await dragOnGrid('loop-drag', [2, 0], [4, 0]);
     await pressControl('Play');
-    await playFor(services, 0.5);
+    await advancePlayback(services, 0.5);
 
     const barNumbers = [];
     for (let second = 1; second <= 8; second++) {
-      await playFor(services, 1);
+      await advancePlayback(services, 1);
       barNumbers.push(Math.floor(getPlayheadOffsetBars()) + 1);
     }
 
@@ -93,7 +82,7 @@ describe('Playhead', () => {
     await pressControl('Ruler, bar 4');
     await pressControl('Play');
 
-    await playFor(services, 3);
+    await advancePlayback(services, 3);
 
     expect(getPlayheadOffsetBars()).toBeCloseTo(0.5, 0);
   });
@@ -101,10 +90,10 @@ describe('Playhead', () => {
   it('is not followed after the user has scrolled', async () => {
     const services = await openEmptyProject();
     await pressControl('Play');
-    await playFor(services, 0.5);
+    await advancePlayback(services, 0.5);
 
     await performAccessibilityAction('Visible bars', 'increment');
-    await playFor(services, 0.5);
+    await advancePlayback(services, 0.5);
 
     expect(getPlayheadOffsetBars()).toBeCloseTo(0.5 - 4, 0);
   });
@@ -114,7 +103,7 @@ describe('Playhead', () => {
     await performAccessibilityAction('Visible bars', 'increment');
 
     await pressControl('Play');
-    await playFor(services, 1);
+    await advancePlayback(services, 1);
 
     expect(getPlayheadOffsetBars()).toBeCloseTo(0.5, 0);
   });
@@ -122,10 +111,10 @@ describe('Playhead', () => {
   it('is back in view after Stop', async () => {
     const services = await openEmptyProject();
     await pressControl('Play');
-    await playFor(services, 10);
+    await advancePlayback(services, 10);
 
     await pressControl('Stop');
-    await playFor(services, 0.1);
+    await advancePlayback(services, 0.1);
 
     expect(getPlayheadOffsetBars()).toBe(0);
   });
@@ -155,7 +144,7 @@ describe('Track actions', () => {
 
   it('renames a track', async () => {
     await openEmptyProject();
-    await chooseTrackAction('Track 2', 'Rename');
+    await pressRowAction('Track 2', 'Rename');
 
     await fireEventAsync.changeText(screen.getByDisplayValue('Track 2'), ' Vocal ');
     await pressControl('Save');
@@ -169,7 +158,7 @@ describe('Track actions', () => {
   ])('reorders the tracks on %s', async (actionLabel, expectedNames) => {
     await openEmptyProject({ tracks: buildTracks(3) });
 
-    await chooseTrackAction('Track 2', actionLabel);
+    await pressRowAction('Track 2', actionLabel);
 
     expect(listTrackNames()).toEqual(expectedNames);
   });
@@ -177,7 +166,7 @@ describe('Track actions', () => {
   it('clears the clips of a track', async () => {
     await openProjectWithClip();
 
-    await chooseTrackAction('Track 1', 'Clear');
+    await pressRowAction('Track 1', 'Clear');
 
     expect(screen.getByLabelText('Track 1, bar 1')).toBeOnTheScreen();
     expect(screen.getByText('Cleared Track 1')).toBeOnTheScreen();
@@ -185,7 +174,7 @@ describe('Track actions', () => {
 
   it.each(['Clear', 'Delete'])("reverts %s with the toast's Undo", async (actionLabel) => {
     await openProjectWithClip();
-    await chooseTrackAction('Track 1', actionLabel);
+    await pressRowAction('Track 1', actionLabel);
 
     await fireEventAsync.press(screen.getByText('Undo'));
 
@@ -195,7 +184,7 @@ describe('Track actions', () => {
   it('leaves an empty grid with + Track after the last track is deleted', async () => {
     await openEmptyProject({ tracks: buildTracks(1) });
 
-    await chooseTrackAction('Track 1', 'Delete');
+    await pressRowAction('Track 1', 'Delete');
 
     expect(screen.getByText('No tracks')).toBeOnTheScreen();
     expect(screen.getByLabelText('Add track')).toBeEnabled();

@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createDeferred } from '../../src/engine/deferred';
-import { advanceAudioTime, openProject, pressControl } from '../ui/appHarness';
 import { buildAudioFile, buildClip, buildDocument } from '../builders';
-import { finishTransition } from '../ui/renderUi';
+import {
+  advanceAudioTime,
+  finishTask,
+  openProject,
+  pressControl,
+  pressMenuItem,
+} from '../ui/appHarness';
 import { encodeWav } from '../wav';
 
 /** 2.25 seconds, which is a little over one bar. The fake decoder reads WAV under any name. */
@@ -20,13 +25,11 @@ function openProjectWithClip(overrides = {}) {
 
 async function importFile(services, file) {
   services.filePicker.nextFile = file;
-  await pressControl('More');
-  await pressControl('Import clip');
-  await advanceAudioTime(services, 0);
-  await finishTransition();
+  await pressMenuItem('Import clip');
+  await finishTask(services);
 }
 
-describe('Import', () => {
+describe('Acceptance check 10: Import', () => {
   it('puts a clip in the selected cell, rounded up to whole bars', async () => {
     const services = await openEmptyProject();
     await pressControl('Track 2, bar 3');

@@ -1,8 +1,15 @@
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
-import { advanceAudioTime, launchApp, launchAppWithProjects, pressControl } from '../ui/appHarness';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildTrack } from '../builders';
 import type { FakeServices } from '../fakes/fakeServices';
-import { buildListedProject, listRowNames, selectProjectAction } from '../ui/projectList';
+import {
+  advanceAudioTime,
+  launchApp,
+  launchAppWithProjects,
+  pressControl,
+  pressRowAction,
+  typeText,
+} from '../ui/appHarness';
+import { buildListedProject, listRowNames } from '../ui/projectList';
 
 const CHORUS_SAMPLE = 1000;
 const RIFF_SAMPLE = 3000;
@@ -33,7 +40,7 @@ async function leaveEditor(services: FakeServices) {
 }
 
 async function typeQuery(query: string) {
-  await fireEventAsync.changeText(screen.getByLabelText('Search'), query);
+  await typeText('Search', query);
 }
 
 async function playProject(services: FakeServices, projectName: string) {
@@ -47,7 +54,7 @@ function listOutputValues({ audioOutput }: FakeServices): number[] {
   return [...new Set(samples)].map((sample) => sample * 0x8000);
 }
 
-describe('Empty start', () => {
+describe('Acceptance check 1: Empty start', () => {
   it('shows the empty state on a fresh install', async () => {
     await launchApp();
 
@@ -225,7 +232,7 @@ describe('playback from the list', () => {
     ['when a search has no results', () => typeQuery('polka')],
     [
       'when it is deleted',
-      () => selectProjectAction('Riff', 'Delete').then(() => pressControl('Delete')),
+      () => pressRowAction('Riff', 'Delete').then(() => pressControl('Delete')),
     ],
   ])('stops %s', async (_condition, performAction) => {
     const services = await launchWithTwoProjects();

@@ -3,8 +3,9 @@ import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 import { AppError } from '../../src/domain/errors';
 import { openDatabase } from '../../src/storage/database';
 import { loadDocument } from '../../src/storage/documentRepository';
-import { advanceAudioTime, openProject, pressControl } from '../ui/appHarness';
 import { buildClip, buildDocument } from '../builders';
+import { advanceAudioTime, openProject, pressControl } from '../ui/appHarness';
+import { listWaveformLineLengths } from '../ui/gridQueries';
 import { finishTransition } from '../ui/renderUi';
 
 /** Long enough for the input to open, and for a stopped take to be saved. */
@@ -30,9 +31,7 @@ async function recordTake(services, durationSeconds = 0.6) {
 }
 
 function failClipWrites({ database }) {
-  database.onStatement = (sql) => {
-    if (sql.includes('insert into "clips"')) throw new Error('database or disk is full');
-  };
+  return database.failStatements(/insert into "clips"/);
 }
 
 async function openPermissionScreen(promptAnswer) {
@@ -48,7 +47,7 @@ async function returnFromSettings(services, permission) {
   await finishTransition();
 }
 
-describe('Permission denied', () => {
+describe('Acceptance check 2: Permission denied', () => {
   it('explains the need, offers the settings and records nothing', async () => {
     const services = await openPermissionScreen('denied');
 
@@ -89,11 +88,13 @@ describe('Permission denied', () => {
   });
 });
 
-describe('Record a clip', () => {
-  it('turns 3.5 seconds at 120 BPM into a clip in bars 1 and 2', async () => {
+describe('Acceptance check 3: Record a clip', () => {
+  it('turns 3.5 seconds at 120 BPM into a clip with a waveform in bars 1 and 2', async () => {
     await recordTake(await openEmptyProject(), 3.6);
 
-    expect(screen.getByLabelText('Take 1, Track 1, bars 1 to 2')).toBeOnTheScreen();
+    const clip = screen.getByLabelText('Take 1, Track 1, bars 1 to 2');
+    // Silence is drawn as lines of 0.2 points.
+    expect(listWaveformLineLengths(clip)[0]).toBeGreaterThan(10);
   });
 
   it('starts without another tap once the system prompt is accepted', async () => {
@@ -188,20 +189,6 @@ describe('a take that ends without Stop', () => {
     expect(screen.getByText(`Take 1 saved. Stopped ${cause}`, { exact: false })).toBeOnTheScreen();
   });
 
-  it('is saved before Back leaves the editor', async () => {
-    const services = await openEmptyProject();
-    await startTake(services);
-
-    if (Platform.OS === 'ios') await pressControl('Back');
-    else await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
-
-    expect(screen.getByText('Saving…')).toBeOnTheScreen();
-    await advanceAudioTime(services, INPUT_DELAY_SECONDS);
-    expect(screen.getByText('New project')).toBeOnTheScreen();
-    expect(screen.getByText('Take 1 saved')).toBeOnTheScreen();
-    expect(screen.queryByText('New layer')).toBeNull();
-  });
-
   it('is saved when the editor unmounts', async () => {
     const services = await openEmptyProject();
     await startTake(services);
@@ -214,12 +201,38 @@ describe('a take that ends without Stop', () => {
   });
 });
 
+describe('Back during a take', () => {
+  async function pressBackDuringTake() {
+    const services = await openEmptyProject();
+    await startTake(services);
+    if (Platform.OS === 'ios') await pressControl('Back');
+    else await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    return services;
+  }
+
+  it('keeps the editor open while the take is being saved', async () => {
+    await pressBackDuringTake();
+
+    expect(screen.getByText('Saving…')).toBeOnTheScreen();
+  });
+
+  it('reports the saved take over the project list, without New layer', async () => {
+    const services = await pressBackDuringTake();
+
+    await advanceAudioTime(services, INPUT_DELAY_SECONDS);
+
+    expect(screen.getByText('New project')).toBeOnTheScreen();
+    expect(screen.getByText('Take 1 saved')).toBeOnTheScreen();
+    expect(screen.queryByText('New layer')).toBeNull();
+  });
+});
+
 describe('a take that cannot be saved', () => {
   it('reaches the grid on Retry', async () => {
     const services = await openEmptyProject();
-    failClipWrites(services);
+    const removeFault = failClipWrites(services);
     await recordTake(services);
-    services.database.onStatement = () => undefined;
+    removeFault();
 
     await pressControl('Retry');
 

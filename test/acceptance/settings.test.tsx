@@ -1,12 +1,14 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import appConfig from '../../app.json';
+import { buildAudioFile, buildClip, buildDocument } from '../builders';
 import {
   advanceAudioTime,
   launchAppWithProjects,
   pressControl,
   relaunchApp,
+  submitText,
+  typeText,
 } from '../ui/appHarness';
-import { buildAudioFile, buildClip, buildDocument } from '../builders';
 
 const CALIBRATION_SECONDS = 7;
 
@@ -14,11 +16,6 @@ async function openSettings(documents = []) {
   const services = await launchAppWithProjects(documents);
   await pressControl('Settings');
   return services;
-}
-
-async function enterValue(label, text) {
-  await fireEventAsync.changeText(screen.getByLabelText(label), text);
-  await fireEventAsync(screen.getByLabelText(label), 'blur');
 }
 
 async function returnToAppWithRoute(services, route) {
@@ -39,7 +36,7 @@ describe('Latency offset', () => {
   it('keeps a typed value after a relaunch', async () => {
     const services = await openSettings();
 
-    await enterValue('Latency offset', '−25');
+    await submitText('Latency offset', '−25');
     await relaunchApp(services);
     await pressControl('Settings');
 
@@ -50,14 +47,14 @@ describe('Latency offset', () => {
   it('states the range for a value outside it', async () => {
     await openSettings();
 
-    await enterValue('Latency offset', '250');
+    await submitText('Latency offset', '250');
 
     expect(screen.getByText('Pick an offset from -200 to 200 ms')).toBeOnTheScreen();
   });
 
   it('does not carry typed text to another route', async () => {
     const services = await openSettings();
-    await fireEventAsync.changeText(getLatencyField(), '12');
+    await typeText('Latency offset', '12');
 
     await returnToAppWithRoute(services, 'bluetooth');
     await fireEventAsync(getLatencyField(), 'blur');
@@ -179,7 +176,7 @@ describe('New projects', () => {
 
   it('start at the default BPM', async () => {
     await openSettings();
-    await enterValue('Default BPM', '97,5');
+    await submitText('Default BPM', '97,5');
 
     await createProject();
 

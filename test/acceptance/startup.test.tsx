@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, pressControl, waitForStartup } from '../ui/appHarness';
 import { openTestSession } from '../engine/engineHarness';
 import { createFakeServices } from '../fakes/fakeServices';
+import { launchApp, pressControl, waitForStartup } from '../ui/appHarness';
 
 async function launchWithFailedDatabase() {
   const services = createFakeServices();
@@ -13,11 +13,9 @@ async function launchWithRenderError() {
   const services = await launchApp();
   // React logs every error that a boundary catches.
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  services.database.onStatement = (sql) => {
-    if (/^select .* from "audio_files"/.test(sql)) throw new Error('disk I/O error');
-  };
+  const removeFault = services.database.failStatements(/^select .* from "audio_files"/);
   await pressControl('New project');
-  services.database.onStatement = () => undefined;
+  removeFault();
   consoleError.mockRestore();
 }
 

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { buildAudioFile, buildClip, buildDocument } from '../builders';
+import { getRampSample } from '../engine/storeProject';
 import {
   advanceAudioTime,
+  getPlayedSample,
   launchAppWithProjects,
   openProject,
   pressControl,
+  pressMenuItem,
 } from '../ui/appHarness';
-import { buildAudioFile, buildClip, buildDocument } from '../builders';
-import { getPlayedSample } from '../ui/sheetHarness';
-import { getRampSample } from '../engine/storeProject';
 
 const TAKE = buildAudioFile({ frames: 24_000, downbeatFrame: 3000 });
 const IMPORT = buildAudioFile({
@@ -20,15 +21,10 @@ const IMPORT = buildAudioFile({
 });
 const SONG = buildDocument({ audioFiles: [TAKE, IMPORT], clips: [buildClip({ lengthBars: 1 })] });
 
-async function openTakesSheet() {
-  await pressControl('More');
-  await pressControl('Takes');
-}
-
 it('lists the takes newest first, with where each one is', async () => {
   await openProject(SONG);
 
-  await openTakesSheet();
+  await pressMenuItem('Takes');
 
   const texts = screen.getAllByText(/^(Take 1|riff.m4a|On Track 1|Not on the grid)$/);
   expect(texts.map((text) => text.props.children)).toEqual([
@@ -44,7 +40,7 @@ it('puts a take whose clip was deleted at the selected cell', async () => {
   await pressControl('Take 1, Track 1, bar 1');
   await pressControl('Delete');
   await pressControl('Track 2, bar 3');
-  await openTakesSheet();
+  await pressMenuItem('Takes');
 
   await pressControl('Put Take 1 on the grid');
 
@@ -53,7 +49,7 @@ it('puts a take whose clip was deleted at the selected cell', async () => {
 
 it('names the clip that a take replaces', async () => {
   await openProject(SONG);
-  await openTakesSheet();
+  await pressMenuItem('Takes');
 
   await pressControl('Put riff.m4a on the grid');
 
@@ -64,7 +60,7 @@ it('says when bar 256 cuts a take', async () => {
   // 257 bars of 0.4 s. The file holds only their first frames.
   const audioFiles = [buildAudioFile({ frames: 10, contentEndFrame: 257 * 19_200 })];
   await openProject(buildDocument({ audioFiles, bpm: 300, beatsPerBar: 2 }));
-  await openTakesSheet();
+  await pressMenuItem('Takes');
 
   await pressControl('Put Take 1 on the grid');
 
@@ -73,7 +69,7 @@ it('says when bar 256 cuts a take', async () => {
 
 it('plays a take from its downbeat', async () => {
   const services = await openProject(SONG);
-  await openTakesSheet();
+  await pressMenuItem('Takes');
 
   await pressControl('Play Take 1');
   await advanceAudioTime(services, 0.1);
@@ -83,7 +79,7 @@ it('plays a take from its downbeat', async () => {
 
 it('stops the take when the sheet closes', async () => {
   const services = await openProject(SONG);
-  await openTakesSheet();
+  await pressMenuItem('Takes');
   await pressControl('Play Take 1');
   await advanceAudioTime(services, 0.1);
 
@@ -98,7 +94,7 @@ it('does not offer a take whose audio is missing', async () => {
   await fileStore.deleteFile(fileStore.listPaths()[0]);
   await pressControl('Idea 1');
 
-  await openTakesSheet();
+  await pressMenuItem('Takes');
 
   expect(screen.getByLabelText('Play Take 1')).toBeDisabled();
   expect(screen.getByLabelText('Put Take 1 on the grid')).toBeDisabled();
@@ -107,7 +103,7 @@ it('does not offer a take whose audio is missing', async () => {
 it('explains an empty list', async () => {
   await openProject(buildDocument({ audioFiles: [] }));
 
-  await openTakesSheet();
+  await pressMenuItem('Takes');
 
   expect(screen.getByText('No takes yet')).toBeOnTheScreen();
 });
@@ -120,7 +116,7 @@ it('loads the waveforms of only the first rows of 300 takes', async () => {
   const statements = [];
   database.onStatement = (sql) => statements.push(sql);
 
-  await openTakesSheet();
+  await pressMenuItem('Takes');
 
   // 6.5 rows of 68 points fit in 55% of the screen's 844.
   expect(statements.filter((sql) => sql.includes('audio_peaks'))).toHaveLength(7);

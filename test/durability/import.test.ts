@@ -1,15 +1,14 @@
-import { WaveFile } from 'wavefile';
 import { listTrackClips } from '../../src/domain/document';
 import { importAudio } from '../../src/engine/import/importAudio';
+import { encodeWav } from '../wav';
 import { FAULT_MODES, runWithEachFault } from './faultInjection';
 import { openProjectWithAudio } from './openProjectWithAudio';
 
 const FRAME_COUNT = 40_000;
 
 async function importWavFile({ engine, editor, services }) {
-  const waveFile = new WaveFile();
-  waveFile.fromScratch(1, 48_000, '16', new Int16Array(FRAME_COUNT).fill(1000));
-  services.filePicker.nextFile = { name: 'riff.wav', bytes: waveFile.toBuffer() };
+  const bytes = encodeWav([new Int16Array(FRAME_COUNT).fill(1000)], 48_000);
+  services.filePicker.nextFile = { name: 'riff.wav', bytes };
   const control = { signal: new AbortController().signal, onProgress: () => undefined };
   await importAudio(engine, editor, await services.filePicker.pickFile('audio'), control);
 }

@@ -1,8 +1,8 @@
 import { listTrackClips } from '../../src/domain/document';
 import { startEngine } from '../../src/engine/engine';
 import { buildAudioFile, buildClip } from '../builders';
-import { FAULT_MODES, runWithEachFault } from './faultInjection';
 import { openRecordingSession } from '../engine/recordingHarness';
+import { FAULT_MODES, runWithEachFault } from './faultInjection';
 
 const TAKE_SECONDS = 0.9;
 /** The input opens in 152 ms, and the count-in takes 600 ms. */

@@ -4,8 +4,8 @@ import { restoreBackup } from '../../src/engine/backup/restoreBackup';
 import { exportProject, type ExportRequest } from '../../src/engine/export/exportProject';
 import type { TaskControl } from '../../src/engine/longTask';
 import { loadDocument } from '../../src/storage/documentRepository';
-import { startTestEngine } from './engineHarness';
 import type { FakeServices } from '../fakes/fakeServices';
+import { startTestEngine } from './engineHarness';
 import { storeProject, type GetFileSample } from './storeProject';
 
 const DEFAULT_REQUEST = {

@@ -67,16 +67,3 @@ export async function playToSeconds(
   await session.advanceToSeconds(timeSeconds);
   return session;
 }
-
-export function findPeak(samples: Float32Array): number {
-  let peak = 0;
-  for (const sample of samples) {
-    if (sample > peak || -sample > peak) peak = Math.abs(sample);
-  }
-  return peak;
-}
-
-/** The largest difference between two adjacent samples. */
-export function findLargestStep(samples: Float32Array): number {
-  return findPeak(samples.subarray(1).map((sample, index) => sample - samples[index]));
-}

@@ -66,13 +66,6 @@ export async function openRecordingSession(overrides: Parameters<typeof buildDoc
       pendingTakeCount: listPendingTakes(engine.database).length,
     }),
     /** Returns the function that ends the failure. */
-    failDatabaseWrites() {
-      services.database.onStatement = (sql) => {
-        if (/^(insert|update|delete)/i.test(sql)) throw new Error('database or disk is full');
-      };
-      return () => {
-        services.database.onStatement = () => undefined;
-      };
-    },
+    failDatabaseWrites: () => services.database.failStatements(/^(insert|update|delete)/i),
   };
 }

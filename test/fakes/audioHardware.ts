@@ -20,9 +20,6 @@ export interface AudioHardware {
   getRoomSample(timeSeconds: number): number;
 }
 
-// Jest's sandbox makes each lookup of a global slow, and these are read once per sample.
-const { PI, sin } = Math;
-
 /** Punctual hardware with no loopback, in a room with a 220 Hz tone. */
 export function createAudioHardware(): AudioHardware {
   return {
@@ -34,6 +31,6 @@ export function createAudioHardware(): AudioHardware {
     roundTripSeconds: 0.04,
     loopbackGain: 0,
     getCallbackJitterSeconds: () => 0,
-    getRoomSample: (timeSeconds) => 0.25 * sin(2 * PI * 220 * timeSeconds),
+    getRoomSample: (timeSeconds) => 0.25 * Math.sin(2 * Math.PI * 220 * timeSeconds),
   };
 }

@@ -3,8 +3,10 @@ import { createSqlJsDatabase } from '../../dev/services/sqlJsDatabase';
 import type { DatabaseService } from '../../src/services/database';
 
 interface FakeDatabaseService extends DatabaseService {
-  /** Called before each statement. A test replaces it to observe statements or to make one fail. */
+  /** Called before each statement. A test replaces it to observe statements. */
   onStatement(sql: string): void;
+  /** Makes each statement that matches `pattern` throw. Returns the function that ends this. */
+  failStatements(pattern: RegExp): () => void;
   /** Returns the database file. */
   exportFile(): Uint8Array;
 }
@@ -14,6 +16,14 @@ export function createFakeDatabaseService(initialFile = new Uint8Array()): FakeD
   let sqlite: SqlJsDatabase | null = null;
   const service: FakeDatabaseService = {
     onStatement: () => undefined,
+    failStatements(pattern) {
+      service.onStatement = (sql) => {
+        if (pattern.test(sql)) throw new Error('disk I/O error');
+      };
+      return () => {
+        service.onStatement = () => undefined;
+      };
+    },
     exportFile: () => sqlite?.export() ?? initialFile,
     async open() {
       const sqlJs = await initSqlJs();

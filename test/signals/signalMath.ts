@@ -19,3 +19,12 @@ export function addSignal(
     target[frame] += source[frame - startFrame] * gain;
   }
 }
+
+export function findPeak(samples: Float32Array): number {
+  return samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+}
+
+/** The largest difference between two adjacent samples. */
+export function findLargestStep(samples: Float32Array): number {
+  return findPeak(samples.subarray(1).map((sample, index) => sample - samples[index]));
+}

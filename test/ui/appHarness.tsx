@@ -2,9 +2,9 @@ import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react
 import { App } from '../../src/App';
 import type { ProjectDocument } from '../../src/domain/types';
 import { openDatabase } from '../../src/storage/database';
+import { storeProject, type GetFileSample } from '../engine/storeProject';
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { finishTransition, PhoneSafeArea } from './renderUi';
-import { storeProject, type GetFileSample } from '../engine/storeProject';
 
 // Jest's timers drive the interface's animations. The fake clock drives the engine.
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
@@ -61,6 +61,47 @@ export async function pressControl(name: string | RegExp): Promise<void> {
   await finishTransition();
 }
 
+/** Presses an item of the More menu. */
+export async function pressMenuItem(label: string): Promise<void> {
+  await pressControl('More');
+  await pressControl(label);
+}
+
+/** Presses an item of the sheet that a long press on a project's or a track's name opens. */
+export async function pressRowAction(rowName: string, actionLabel: string): Promise<void> {
+  await fireEventAsync(screen.getByText(rowName), 'longPress');
+  await finishTransition();
+  await pressControl(actionLabel);
+}
+
+/** Replaces a field's text. The field keeps the focus. */
+export async function typeText(label: string, text: string): Promise<void> {
+  await fireEventAsync.changeText(screen.getByLabelText(label), text);
+}
+
+/** Replaces a field's text, and commits it with a blur. */
+export async function submitText(label: string, text: string): Promise<void> {
+  await typeText(label, text);
+  await fireEventAsync(screen.getByLabelText(label), 'blur');
+}
+
 export async function advanceAudioTime(services: FakeServices, durationSeconds: number) {
   await act(() => services.clock.advanceTime(durationSeconds));
+}
+
+/** Waits for a task that needs no audio time, and for its dialog to close. */
+export async function finishTask(services: FakeServices): Promise<void> {
+  await advanceAudioTime(services, 0);
+  await finishTransition();
+}
+
+export async function pressAndFinishTask(services: FakeServices, name: string): Promise<void> {
+  await pressControl(name);
+  await finishTask(services);
+}
+
+/** The 16-bit value that the speaker plays `frame` frames after the first sound starts. */
+export function getPlayedSample({ audioOutput }: FakeServices, frame: number): number {
+  const [sample] = audioOutput.renderFrames(audioOutput.listBlocks()[0].startFrame + frame, 1);
+  return sample * 0x8000;
 }

@@ -1,10 +1,10 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { getAnimatedStyle } from 'react-native-reanimated';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { finishTransition } from './renderUi';
 
 /** In points, at the default zoom on a screen that is 390 wide. */
-const BAR_WIDTH = 61;
+export const BAR_WIDTH = 61;
 const ROW_HEIGHT = 108;
 const FRAME_MS = 16;
 
@@ -65,8 +65,15 @@ export async function performAccessibilityAction(label: string | RegExp, actionN
   await advanceFrames();
 }
 
-/** Where the playhead is drawn, in bars from the viewport's left edge. */
-export function getPlayheadOffsetBars(): number {
-  const { transform } = getAnimatedStyle(screen.getByTestId('playhead'));
-  return (transform as { translateX: number }[])[0].translateX / BAR_WIDTH;
+/** Drags a trim handle or the downbeat marker by `translationX` points. */
+export async function dragMarker(testId: string, translationX: number): Promise<void> {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId(testId), [
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.ACTIVE, translationX: 0 },
+      { translationX },
+      { state: State.END, translationX },
+    ]),
+  );
+  await finishTransition();
 }

@@ -1,10 +1,7 @@
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import type { ProjectDocument } from '../../src/domain/types';
 import { copyDocumentWithNewIds } from '../../src/engine/projects/copyDocumentWithNewIds';
-import { advanceAudioTime, pressControl } from './appHarness';
 import { buildAudioFile, buildClip, buildDocument, createIdSequence } from '../builders';
-import type { FakeServices } from '../fakes/fakeServices';
-import { finishTransition } from './renderUi';
 
 const ROW_DETAILS_PATTERN = /BPM · \d+ bars?/;
 
@@ -23,15 +20,4 @@ export function buildListedProject(
 export function listRowNames(): string[] {
   const rows = screen.queryAllByRole('button', { name: ROW_DETAILS_PATTERN });
   return rows.map((row) => within(row).getAllByText(/./)[0].props.children);
-}
-
-export async function selectProjectAction(projectName: string, actionLabel: string) {
-  await fireEventAsync(screen.getByText(projectName), 'longPress');
-  await pressControl(actionLabel);
-}
-
-/** Waits for a task that needs no audio time, and for its dialog to close. */
-export async function finishTask(services: FakeServices): Promise<void> {
-  await advanceAudioTime(services, 0);
-  await finishTransition();
 }

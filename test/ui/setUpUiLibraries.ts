@@ -10,3 +10,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 
 setUpTests();
+
+// The preset's version is a `jest.fn`, which stores each of the calls that React makes per render.
+performance.now = Date.now;

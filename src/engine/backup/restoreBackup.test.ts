@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { buildAudioFile, buildClip, buildDocument, buildTrack } from '../../../test/builders';
+import { FAULT_MODES, runWithEachFault } from '../../../test/durability/faultInjection';
 import {
   createTaskControlSpy,
   startExportHarness,
   trackLargestTransfer,
 } from '../../../test/engine/exportHarness';
-import { FAULT_MODES, runWithEachFault } from '../../../test/durability/faultInjection';
 import { parseWav } from '../../../test/wav';
 import { buildZip, parseZip } from '../../../test/zip';
 import { loadDocument } from '../../storage/documentRepository';

@@ -10,10 +10,10 @@ import type { ProjectDocument } from '../../domain/types';
 
 type Recipe = (draft: ProjectDocument) => unknown;
 
+const writeFailure = matchFailure({ code: 'databaseWriteFailed' });
+
 function failCommits({ database }: FakeServices) {
-  database.onStatement = (statement) => {
-    if (statement === 'commit') throw new Error('disk I/O error');
-  };
+  database.failStatements(/^commit$/);
 }
 
 describe('saving', () => {
@@ -67,8 +67,6 @@ describe('saving', () => {
 });
 
 describe('a failure', () => {
-  const writeFailure = matchFailure({ code: 'databaseWriteFailed' });
-
   it('of the write changes neither the state, the history nor the database', async () => {
     const { editor, services, getState, loadStoredDocument } = await openTestEditor();
     const initialState = getState();
@@ -132,7 +130,7 @@ describe('a preview', () => {
     editor.previewEdit(lowerVolume);
     failCommits(services);
 
-    expect(() => editor.applyEdit(lowerVolume)).toThrow();
+    expect(() => editor.applyEdit(lowerVolume)).toThrow(writeFailure);
 
     expect(getState().previewDocument).toBeNull();
   });

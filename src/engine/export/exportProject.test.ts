@@ -10,8 +10,8 @@ import {
   startExportHarness,
   trackLargestTransfer,
 } from '../../../test/engine/exportHarness';
-import { matchFailure } from '../../../test/matchFailure';
 import { getRampSample } from '../../../test/engine/storeProject';
+import { matchFailure } from '../../../test/matchFailure';
 import { parseWav } from '../../../test/wav';
 import { TaskCancelledError } from '../longTask';
 

@@ -1,6 +1,6 @@
 import { openTestSession } from '../../../test/engine/engineHarness';
 import { matchFailure } from '../../../test/matchFailure';
-import { findPeak } from '../../../test/engine/playbackHarness';
+import { findPeak } from '../../../test/signals/signalMath';
 import { listProjectNames } from '../../storage/projectRepository';
 import { recordFreeTake } from './recordFreeTake';
 
@@ -58,11 +58,9 @@ it('keeps the project of a discarded take when it has notes', async () => {
 
 it('resolves to the clip when a failed save is retried', async () => {
   const { services, result, stopTake, stopEvents } = await startFreeTake(0.5);
-  services.database.onStatement = (sql) => {
-    if (sql.startsWith('insert')) throw new Error('disk I/O error');
-  };
+  const removeFault = services.database.failStatements(/^insert/);
   await stopTake();
-  services.database.onStatement = () => undefined;
+  removeFault();
 
   await stopEvents[0].takeResult.retrySave();
 

@@ -1,7 +1,8 @@
 import { buildAudioFile, buildClip, buildDocument } from '../../../test/builders';
 import { editDocument } from '../../../test/editDocument';
-import { findPeak, openPlaybackSession, playToSeconds } from '../../../test/engine/playbackHarness';
+import { openPlaybackSession, playToSeconds } from '../../../test/engine/playbackHarness';
 import { getRampSample } from '../../../test/engine/storeProject';
+import { findPeak } from '../../../test/signals/signalMath';
 import { applyTakeTempo } from '../../domain/edits/takeTempoEdits';
 import { createTakeTempoSound } from './takeTempoSound';
 

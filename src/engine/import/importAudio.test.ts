@@ -198,9 +198,7 @@ describe('failure', () => {
   it('leaves no file and no track after a failed save', async () => {
     const document = buildDocument({ tracks: [], audioFiles: [] });
     const { services, getDocument, runImport } = await setUpImport({ document });
-    services.database.onStatement = (sql) => {
-      if (sql.includes('audio_peaks')) throw new Error('disk I/O error');
-    };
+    services.database.failStatements(/audio_peaks/);
 
     await expect(runImport()).rejects.toThrow(matchFailure({ code: 'databaseWriteFailed' }));
     expect(services.fileStore.listPaths()).toEqual([]);

@@ -1,5 +1,6 @@
 import { buildAudioFile } from '../../../test/builders';
-import { findPeak, openPlaybackSession } from '../../../test/engine/playbackHarness';
+import { openPlaybackSession } from '../../../test/engine/playbackHarness';
+import { findPeak } from '../../../test/signals/signalMath';
 import type { FrameRange } from '../../domain/types';
 import { createAudioFileSound } from './audition';
 

@@ -20,9 +20,7 @@ it('deletes every row of the project', async () => {
 
 it('keeps the files when the rows cannot be deleted', async () => {
   const { engine, services } = await openTestSession(document);
-  services.database.onStatement = (sql) => {
-    if (sql.startsWith('delete')) throw new Error('disk I/O error');
-  };
+  services.database.failStatements(/^delete/);
 
   const deletion = deleteProject(engine, 'project-1');
 

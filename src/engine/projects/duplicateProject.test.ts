@@ -121,9 +121,7 @@ it('deletes the copied files after a cancellation', async () => {
 
 it('deletes the copied files when the rows cannot be saved', async () => {
   const { engine, services } = await openSourceProject();
-  services.database.onStatement = (sql) => {
-    if (sql === 'commit') throw new Error('database or disk is full');
-  };
+  services.database.failStatements(/^commit$/);
 
   const duplication = duplicateProject(engine, 'project-1');
 

@@ -69,13 +69,20 @@ it('reports rising progress', async () => {
   expect(progressValues.at(-1)).toBeGreaterThanOrEqual(0.9);
 });
 
-it('stores nothing and releases the devices', async () => {
-  const { engine, services, runCalibration, getHeldResources } = await setUpCalibration();
+it('stores nothing', async () => {
+  const { engine, services, runCalibration } = await setUpCalibration();
 
   await runCalibration();
 
   expect(engine.settings.store.getState().latencyMsByRoute.speaker).toBeNull();
   expect(services.fileStore.listPaths()).toEqual([]);
+});
+
+it('releases the devices', async () => {
+  const { runCalibration, getHeldResources } = await setUpCalibration();
+
+  await runCalibration();
+
   expect(getHeldResources()).toEqual(NO_HELD_RESOURCES);
 });
 

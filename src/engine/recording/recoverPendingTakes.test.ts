@@ -6,7 +6,7 @@ import { listClips } from '../../domain/document';
 import { openEditor } from '../editor/editor';
 import { selectBar } from '../editor/selectionCommands';
 
-async function relaunchApp({ services }: RecordingSession) {
+async function restartEngine({ services }: RecordingSession) {
   const { engine } = await startTestEngine(services);
   const editor = openEditor(engine, 'project-1');
   const { document } = editor.store.getState();
@@ -26,7 +26,7 @@ async function recordForSeconds(durationSeconds: number, overrides = {}) {
 it('places a take at its bars', async () => {
   const session = await recordForSeconds(3);
 
-  const { recoveries, clips } = await relaunchApp(session);
+  const { recoveries, clips } = await restartEngine(session);
 
   expect(recoveries).toMatchObject([
     { status: 'recovered', projectName: 'Idea 1', isPlaced: true },
@@ -37,7 +37,7 @@ it('places a take at its bars', async () => {
 it('repairs the header from the file size', async () => {
   const session = await recordForSeconds(1);
 
-  const { audioFile } = await relaunchApp(session);
+  const { audioFile } = await restartEngine(session);
 
   const fileBytes = session.services.fileStore.readFile(`documents/${audioFile.path}`);
   expect(parseWav(fileBytes).channels[0].length).toBe((fileBytes.length - 44) / 2);
@@ -50,7 +50,7 @@ it('ignores a last frame that was only half written', async () => {
   const byteCount = fileStore.readFile(path).length;
   await fileStore.writeRange(path, byteCount, new Uint8Array(3));
 
-  const { audioFile } = await relaunchApp(session);
+  const { audioFile } = await restartEngine(session);
 
   expect(audioFile.frames).toBe((byteCount - 44) / 2 + 1);
 });
@@ -58,7 +58,7 @@ it('ignores a last frame that was only half written', async () => {
 it('keeps the take in time', async () => {
   const session = await recordForSeconds(3, { countInOn: true });
 
-  const { clips } = await relaunchApp(session);
+  const { clips } = await restartEngine(session);
 
   // The file starts 52 ms before the count-in, which takes 2 s, and the latency is 40 ms.
   expect(clips[0].offsetFrames).toBe((52 + 2000 + 40) * 48);
@@ -69,7 +69,7 @@ it('computes the waveform', async () => {
   session.services.hardware.getRoomSample = () => 0.5;
   await session.clock.advanceTime(1);
 
-  const { editor, audioFile } = await relaunchApp(session);
+  const { editor, audioFile } = await restartEngine(session);
 
   expect(new Set(editor.getPeaks(audioFile.id).slice(10, 100))).toEqual(new Set([0.5]));
 });
@@ -78,7 +78,7 @@ it('keeps the take off the grid when its bars are occupied', async () => {
   const clip = buildClip();
   const session = await recordForSeconds(1, { clips: [clip] });
 
-  const { recoveries, clips, audioFile } = await relaunchApp(session);
+  const { recoveries, clips, audioFile } = await restartEngine(session);
 
   expect(recoveries).toMatchObject([{ status: 'recovered', audioFile, isPlaced: false }]);
   expect(clips).toEqual([clip]);
@@ -87,7 +87,7 @@ it('keeps the take off the grid when its bars are occupied', async () => {
 it('deletes a take that ended in its count-in', async () => {
   const session = await recordForSeconds(1.5, { countInOn: true });
 
-  const { recoveries } = await relaunchApp(session);
+  const { recoveries } = await restartEngine(session);
 
   expect(recoveries).toEqual([]);
   expect(session.services.fileStore.listPaths()).toEqual([]);
@@ -99,16 +99,16 @@ it('adds no bar for the post-roll of a take whose save failed', async () => {
   await session.pressStop();
   removeFault();
 
-  const { clips } = await relaunchApp(session);
+  const { clips } = await restartEngine(session);
 
   expect(clips).toMatchObject([{ lengthBars: 1 }]);
 });
 
 it('recovers a take once', async () => {
   const session = await recordForSeconds(1);
-  await relaunchApp(session);
+  await restartEngine(session);
 
-  const { recoveries, clips } = await relaunchApp(session);
+  const { recoveries, clips } = await restartEngine(session);
 
   expect(recoveries).toEqual([]);
   expect(clips).toHaveLength(1);
@@ -117,10 +117,10 @@ it('recovers a take once', async () => {
 it('tries again at the launch after a failed recovery', async () => {
   const session = await recordForSeconds(1);
   const removeFault = session.failDatabaseWrites();
-  const failedLaunch = await relaunchApp(session);
+  const failedLaunch = await restartEngine(session);
   removeFault();
 
-  const { recoveries } = await relaunchApp(session);
+  const { recoveries } = await restartEngine(session);
 
   expect(failedLaunch.recoveries).toEqual([{ status: 'failed' }]);
   expect(recoveries).toMatchObject([{ status: 'recovered' }]);

@@ -1,6 +1,7 @@
 import { buildAudioFile, buildClip, buildTracks } from '../../../test/builders';
-import { buildSong, findPeak, playToSeconds } from '../../../test/engine/playbackHarness';
+import { buildSong, playToSeconds } from '../../../test/engine/playbackHarness';
 import { getRampSample } from '../../../test/engine/storeProject';
+import { findPeak } from '../../../test/signals/signalMath';
 import { parseWav } from '../../../test/wav';
 import { exportProject } from '../export/exportProject';
 

@@ -1,9 +1,5 @@
-import {
-  buildSong,
-  findLargestStep,
-  findPeak,
-  playToSeconds,
-} from '../../../test/engine/playbackHarness';
+import { buildSong, playToSeconds } from '../../../test/engine/playbackHarness';
+import { findLargestStep, findPeak } from '../../../test/signals/signalMath';
 import { deleteClip, moveClip, setClipGain } from '../../domain/edits/clipEdits';
 import { setBeatsPerBar, setBpm, setLoopRange } from '../../domain/edits/projectEdits';
 import { addTrack, setTrackVolume } from '../../domain/edits/trackEdits';

@@ -197,21 +197,24 @@ describe('ActionSheet', () => {
 
 describe('Slider', () => {
   it.each([
-    { actionName: 'increment', value: 0.7, expected: 0.8 },
-    { actionName: 'increment', value: 1.45, expected: 1.5 },
-    { actionName: 'decrement', value: 0.05, expected: 0 },
-  ])('commits $expected on $actionName from $value', async ({ actionName, value, expected }) => {
-    const onValueCommit = jest.fn();
-    await renderUi(
-      <Slider label="Gain" value={value} maximumValue={1.5} onValueCommit={onValueCommit} />,
-    );
+    { actionName: 'increment', value: 0.7, expectedValue: 0.8 },
+    { actionName: 'increment', value: 1.45, expectedValue: 1.5 },
+    { actionName: 'decrement', value: 0.05, expectedValue: 0 },
+  ])(
+    'commits $expectedValue on $actionName from $value',
+    async ({ actionName, value, expectedValue }) => {
+      const onValueCommit = jest.fn();
+      await renderUi(
+        <Slider label="Gain" value={value} maximumValue={1.5} onValueCommit={onValueCommit} />,
+      );
 
-    fireEvent(screen.getByLabelText('Gain'), 'accessibilityAction', {
-      nativeEvent: { actionName },
-    });
+      fireEvent(screen.getByLabelText('Gain'), 'accessibilityAction', {
+        nativeEvent: { actionName },
+      });
 
-    expect(onValueCommit.mock.calls).toEqual([[expected]]);
-  });
+      expect(onValueCommit.mock.calls).toEqual([[expectedValue]]);
+    },
+  );
 });
 
 describe('Switch', () => {

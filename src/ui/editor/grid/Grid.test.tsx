@@ -12,10 +12,10 @@ import { openTestEditor } from '../../../../test/engine/editorHarness';
 import {
   advanceFrames,
   fireGestureEvent,
-  getPlayheadOffsetBars,
   performAccessibilityAction,
   startDrag,
 } from '../../../../test/ui/gestures';
+import { getPlayheadOffsetBars, listWaveformLineLengths } from '../../../../test/ui/gridQueries';
 import { renderUi } from '../../../../test/ui/renderUi';
 import { setClipGain } from '../../../domain/edits/clipEdits';
 import { setTrackVolume } from '../../../domain/edits/trackEdits';
@@ -71,12 +71,6 @@ function countMountedViews() {
     clipCount: screen.getAllByLabelText(/^Take 1, /).length,
     tileCount: screen.getAllByTestId('clip-tile').length,
   };
-}
-
-/** The length in points of each line of the only clip's waveform. */
-function listWaveformLineLengths(): number[] {
-  const paths = screen.getAllByTestId('clip-tile').map((tile) => tile.findByType(Path).props.d);
-  return [...paths.join('').matchAll(/v([\d.]+)/g)].map((match) => Number(match[1]));
 }
 
 async function pinchGrid(endScale: number, frameCount: number) {
