@@ -1,7 +1,13 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import which from 'which';
 
 const PORT = 8199;
+/** Metro's default is one worker on two cores. */
+const EXPORT_OPTIONS = `--platform web --no-minify --max-workers ${availableParallelism()}`;
+
+// Playwright sets FORCE_COLOR in its child processes, and Node warns when both are set.
+delete process.env.NO_COLOR;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -13,6 +19,7 @@ export default defineConfig({
   use: {
     baseURL: process.env.PREVIEW_URL ?? `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
+    actionTimeout: 30_000,
     hasTouch: true,
     permissions: ['microphone'],
     launchOptions: {
@@ -24,7 +31,8 @@ export default defineConfig({
   webServer: process.env.PREVIEW_URL
     ? undefined
     : {
-        command: `npm run build:preview && expo serve dev --port ${PORT}`,
+        command: `expo export ${EXPORT_OPTIONS} dev && expo serve dev/dist --port ${PORT}`,
+        env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
         port: PORT,
         timeout: 600_000,
       },
