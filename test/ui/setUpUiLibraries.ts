@@ -13,3 +13,6 @@ setUpTests();
 
 // The preset's version is a `jest.fn`, which stores each of the calls that React makes per render.
 performance.now = Date.now;
+
+// React captures a stack trace for each element that it creates. Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
