@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { backUpProjects } from '../../engine/backup/backUpProjects';
+import { TaskDialog } from '../components/TaskDialog';
+import { useTaskDialog } from '../components/useTaskDialog';
 import { useEngine } from '../hooks/useEngine';
 import { describeProjects } from './describeProjects';
-import { TaskDialog } from './TaskDialog';
-import { useTaskDialog } from './useTaskDialog';
 
 interface BackupFlowProps {
   /** At least one. */

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { restoreBackup } from '../../engine/backup/restoreBackup';
 import type { PickedFile } from '../../services/filePicker';
+import { TaskDialog } from '../components/TaskDialog';
+import { useTaskDialog } from '../components/useTaskDialog';
 import { useEngine } from '../hooks/useEngine';
 import { describeProjects } from './describeProjects';
-import { TaskDialog } from './TaskDialog';
-import { useTaskDialog } from './useTaskDialog';
 
 /** Opens the file picker when it mounts, and restores the picked backup. */
 export function RestoreFlow({ onClose }: { onClose: () => void }) {

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { ProjectSummary } from '../../domain/types';
 import { duplicateProject } from '../../engine/projects/duplicateProject';
-import { TaskDialog } from '../backup/TaskDialog';
-import { useTaskDialog } from '../backup/useTaskDialog';
+import { TaskDialog } from '../components/TaskDialog';
+import { useTaskDialog } from '../components/useTaskDialog';
 import { useEngine } from '../hooks/useEngine';
 
 interface DuplicateFlowProps {

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { importAudio } from '../../../engine/import/importAudio';
 import type { TaskControl } from '../../../engine/longTask';
+import { ProgressDialog } from '../../components/ProgressDialog';
 import { useOverlay } from '../../components/useOverlay';
 import { useEngine } from '../../hooks/useEngine';
 import { useTask } from '../../hooks/useTask';
 import { hideToast } from '../../toast/showToast';
 import { useEditorSession } from '../useEditorSession';
-import { ImportProgressDialog } from './ImportProgressDialog';
 import { showBarLimitToast, showImportErrorToast } from './importToasts';
 
 /** Opens the file picker when it mounts, and imports the picked file at the selected cell. */
@@ -39,5 +39,13 @@ export function ImportFlow({ onClose }: { onClose: () => void }) {
   }, [overlay.isClosing, cancelTask]);
 
   if (fileName === null) return null;
-  return <ImportProgressDialog overlay={overlay} fileName={fileName} progress={progress} />;
+  return (
+    <ProgressDialog
+      overlay={overlay}
+      title="Importing"
+      subject={fileName}
+      progress={progress}
+      onCancel={overlay.close}
+    />
+  );
 }

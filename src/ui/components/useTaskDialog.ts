@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { TaskCancelledError, type TaskControl } from '../../engine/longTask';
-import { useOverlay } from '../components/useOverlay';
 import { useTask } from '../hooks/useTask';
 import { showToast } from '../toast/showToast';
+import { useOverlay } from './useOverlay';
 
 type TaskDialogState =
-  { status: 'hidden' | 'running' | 'cancelling' } | { status: 'failed'; error: unknown };
+  { status: 'hidden' | 'running' | 'cancelling' | 'done' } | { status: 'failed'; error: unknown };
 
 export type TaskDialogController = ReturnType<typeof useTaskDialog>;
 
@@ -14,10 +14,6 @@ export function useTaskDialog(onClose: () => void) {
   const overlay = useOverlay(onClose);
   const { progress, runTask, cancelTask } = useTask();
   const [state, setState] = useState<TaskDialogState>({ status: 'hidden' });
-
-  // The progress bar keeps its last value while the dialog closes.
-  const [lastProgress, setLastProgress] = useState(0);
-  if (progress !== null && progress !== lastProgress) setLastProgress(progress);
 
   function showFailure(error: unknown) {
     setState({ status: 'failed', error });
@@ -34,7 +30,7 @@ export function useTaskDialog(onClose: () => void) {
     setState({ status: 'running' });
     try {
       const message = await runTask(task);
-      setLastProgress(1);
+      setState({ status: 'done' });
       overlay.closeAndRun(() => showToast({ message }));
     } catch (error) {
       if (error instanceof TaskCancelledError) overlay.close();
@@ -42,5 +38,5 @@ export function useTaskDialog(onClose: () => void) {
     }
   }
 
-  return { overlay, state, progress: lastProgress, startTask, requestCancellation, showFailure };
+  return { overlay, state, progress, startTask, requestCancellation, showFailure };
 }
