@@ -2,6 +2,7 @@ import { useContext, useEffect, useLayoutEffect, type PropsWithChildren } from '
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useBackPress } from '../hooks/useBackPress';
+import { useToastCover } from '../toast/useToastCover';
 import { AddOverlayCountContext } from './OverlayHost';
 import { useInitialKeyboardOverlap } from './useInitialKeyboardOverlap';
 
@@ -26,6 +27,7 @@ export function Overlay({ label, isClosing, onDismiss, children }: OverlayProps)
   }, [addOverlayCount]);
 
   useBackPress(onDismiss);
+  useToastCover();
 
   return (
     <Portal>

@@ -19,9 +19,6 @@ const CAUSE_BY_REASON: Record<StopReason, string | null> = {
   microphoneFailed: 'Stopped because the microphone cut out',
 };
 
-export const TAKE_SAVE_FAILED_MESSAGE =
-  "Couldn't save the take. Its audio is safe: free some space, then retry or reopen the app.";
-
 /** The sentences, without periods, on what the user would not expect from this stop. */
 export function listStopDetails({ reason, takeResult, calibratedLatencyMs }: StopEvent): string[] {
   const hasUserLeftPlayback = reason === 'background' && takeResult === null;

@@ -16,7 +16,7 @@ export function ToastCard({ message, advice, actions = [], isPersistent, isError
 
   return (
     <View style={styles.card}>
-      <View style={[styles.content, actions.length > 1 && styles.wrappingContent]}>
+      <View style={[styles.content, isPersistent && styles.wrappingContent]}>
         <View accessible role="alert" style={styles.message}>
           {isError && <CircleAlert size={20} color={colors.record} style={styles.icon} />}
           <View style={styles.messageText}>
@@ -74,6 +74,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  // A persistent toast has a long message or two actions, which may need a line of their own.
   wrappingContent: { flexWrap: 'wrap' },
   message: {
     flexShrink: 1,
@@ -87,5 +88,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   messageText: { flexShrink: 1 },
   actions: { flexDirection: 'row', marginLeft: 'auto' },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 8 },
-  dismiss: { marginHorizontal: -4 },
+  dismiss: { alignSelf: 'flex-start', marginHorizontal: -4 },
 }));

@@ -1,18 +1,13 @@
-import { useReducer, type PropsWithChildren } from 'react';
+import { useCallback, useReducer, useState, type PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { TRANSITION_MS } from '../theme/metrics';
-import type { ToastOptions } from './showToast';
+import { getLatestToast, type ToastOptions } from './showToast';
 import { ToastCard } from './ToastCard';
+import { CoverToastContext } from './useToastCover';
 import { AddToastInsetContext } from './useToastInset';
-
-// The library keeps a hidden toast mounted, where a screen reader could still press its actions.
-const toastConfig = {
-  card: ({ isVisible, props }: ToastConfigParams<ToastOptions>) =>
-    isVisible ? <ToastCard {...props} /> : null,
-};
 
 export function ToastHost({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
@@ -21,14 +16,28 @@ export function ToastHost({ children }: PropsWithChildren) {
     (height: number, deltaHeight: number) => height + deltaHeight,
     0,
   );
+  /** One entry per open overlay. */
+  const [covers, setCovers] = useState<{ toast: ToastOptions | null }[]>([]);
+
+  const coverToast = useCallback(() => {
+    const cover = { toast: getLatestToast() };
+    setCovers((current) => [...current, cover]);
+    return () => setCovers((current) => current.filter((other) => other !== cover));
+  }, []);
+
+  // The library keeps a hidden toast mounted, where a screen reader could still press its actions.
+  function renderCard({ isVisible, props: toast }: ToastConfigParams<ToastOptions>) {
+    const isCovered = !toast.isAlwaysOnTop && covers.some((cover) => cover.toast === toast);
+    return isVisible && !isCovered ? <ToastCard {...toast} /> : null;
+  }
 
   return (
     <AddToastInsetContext value={addToastInset}>
-      {children}
+      <CoverToastContext value={coverToast}>{children}</CoverToastContext>
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <View style={[styles.area, { marginBottom: Math.max(barsHeight, insets.bottom) }]}>
           <Toast
-            config={toastConfig}
+            config={{ card: renderCard }}
             type="card"
             position="bottom"
             bottomOffset={10}

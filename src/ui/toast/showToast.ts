@@ -13,23 +13,29 @@ export interface ToastOptions {
   /** Stays until it is dismissed, replaced or hidden by `hideToast`. */
   isPersistent?: boolean;
   isError?: boolean;
+  /** Stays visible over a sheet, a dialog or a menu that opens after it. */
+  isAlwaysOnTop?: boolean;
   /** Lets `hideTaggedToast` hide this toast when its actions no longer apply. */
   tag?: string;
 }
 
 /** The library shows one toast for the whole app, and does not tell which. */
-let latestTag: string | undefined;
+let latestToast: ToastOptions | null = null;
+
+export function getLatestToast(): ToastOptions | null {
+  return latestToast;
+}
 
 /** Replaces the current toast, if any. */
 export function showToast(options: ToastOptions): void {
-  const { message, actions = [], isPersistent = false, isError = false } = options;
-  latestTag = options.tag;
+  const { message, advice, actions = [], isPersistent = false, isError = false } = options;
+  latestToast = options;
   Toast.show({
     props: options,
     autoHide: !isPersistent,
     visibilityTime: isError || actions.length > 0 ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
-  AccessibilityInfo.announceForAccessibility(message);
+  AccessibilityInfo.announceForAccessibility(advice ? `${message}. ${advice}` : message);
 }
 
 export function hideToast(): void {
@@ -37,7 +43,7 @@ export function hideToast(): void {
 }
 
 export function hideTaggedToast(tag: string): void {
-  if (latestTag !== tag) return;
-  latestTag = undefined;
+  if (latestToast?.tag !== tag) return;
+  latestToast = null;
   hideToast();
 }

@@ -10,7 +10,7 @@ import { copyClip, duplicateClipRight } from '../../../engine/editor/clipCommand
 import { ActionBar } from '../../components/ActionBar';
 import { getClipName } from '../../messages/describeEdit';
 import { runAction } from '../../messages/runAction';
-import { hideEditToast, showEditToast } from '../showEditToast';
+import { showEditToast } from '../showEditToast';
 import { TrimSheet } from '../trim/TrimSheet';
 import { useEditorSession } from '../useEditorSession';
 import { GainActionBar } from './GainActionBar';
@@ -25,11 +25,6 @@ export function ClipActionBar({ clipId, tapBarPosition }: ClipActionBarProps) {
   const { editor } = useEditorSession();
   const [activeTool, setActiveTool] = useState<'trim' | 'gain' | null>(null);
   const closeTool = () => setActiveTool(null);
-
-  function openTrimSheet() {
-    hideEditToast();
-    setActiveTool('trim');
-  }
 
   function splitSelectedClip() {
     editor.applyEdit((draft) =>
@@ -46,7 +41,7 @@ export function ClipActionBar({ clipId, tapBarPosition }: ClipActionBarProps) {
   if (activeTool === 'gain') return <GainActionBar clipId={clipId} onClose={closeTool} />;
 
   const items = [
-    { icon: Scissors, label: 'Trim', onPress: openTrimSheet },
+    { icon: Scissors, label: 'Trim', onPress: () => setActiveTool('trim') },
     { icon: SquareSplitHorizontal, label: 'Split', onPress: () => runAction(splitSelectedClip) },
     { icon: Copy, label: 'Copy', onPress: () => copyClip(editor, clipId) },
     {

@@ -4,7 +4,7 @@ import { isLatestPlacement } from '../../../engine/editor/isLatestPlacement';
 import { armNewLayer } from '../../../engine/editor/trackCommands';
 import type { TakeResult } from '../../../engine/recording/take';
 import { describeSavedTake } from '../../messages/describeEdit';
-import { joinSentences, TAKE_SAVE_FAILED_MESSAGE } from '../../messages/describeStop';
+import { joinSentences } from '../../messages/describeStop';
 import { runAction } from '../../messages/runAction';
 import { hideTaggedToast, showToast } from '../../toast/showToast';
 import { showEditToast } from '../showEditToast';
@@ -22,7 +22,7 @@ function showSavedTakeToast(editor: Editor, placement: Placement, details: strin
 
   if (isFreeTake) {
     // The tempo sheet follows, and a persistent toast would cover its controls.
-    if (details.length > 0) showToast({ message });
+    if (details.length > 0) showToast({ message, isAlwaysOnTop: true });
   } else if (replacedClips.length === 0) {
     const actions = [{ label: 'New layer', onPress: () => armNewLayer(editor, clip) }];
     showEditToast(editor, { ...options, actions, canUndo: false });
@@ -41,7 +41,8 @@ export function showTakeToast(editor: Editor, result: TakeResult, details: strin
 
   const retrySave = async () => showTakeToast(editor, await result.retrySave());
   showToast({
-    message: TAKE_SAVE_FAILED_MESSAGE,
+    message: "Couldn't save the take",
+    advice: 'Its audio is safe. Free some space, then retry.',
     actions: [{ label: 'Retry', onPress: () => runAction(retrySave) }],
     isError: true,
     isPersistent: true,

@@ -9,7 +9,6 @@ import { runAction } from '../../messages/runAction';
 import { ExportSheet } from '../export/ExportSheet';
 import { ImportFlow } from '../import/ImportFlow';
 import { ProjectSettingsSheet } from '../projectSettings/ProjectSettingsSheet';
-import { hideEditToast } from '../showEditToast';
 import { TakesSheet } from '../takes/TakesSheet';
 import { useEditorSession, useEditorState } from '../useEditorSession';
 
@@ -24,7 +23,6 @@ export function MoreMenu({ onOpenNotes }: { onOpenNotes: () => void }) {
   function openOverlay(name: OverlayName) {
     // These two lead to a system screen, which has no Stop. The other overlays' edits are heard.
     if (name === 'export' || name === 'import') runAction(transport.stopTransport);
-    hideEditToast();
     setOverlayName(name);
   }
 

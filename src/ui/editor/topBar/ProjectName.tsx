@@ -5,7 +5,6 @@ import { Text } from '../../components/Text';
 import { TextInputDialog } from '../../components/TextInputDialog';
 import { Touchable } from '../../components/Touchable';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
-import { hideEditToast } from '../showEditToast';
 import { useEditorSession, useEditorState } from '../useEditorSession';
 
 export function ProjectName() {
@@ -14,18 +13,13 @@ export function ProjectName() {
   const isTakeActive = useEditorState((state) => state.isTakeActive);
   const [isRenaming, setIsRenaming] = useState(false);
 
-  function startRenaming() {
-    hideEditToast();
-    setIsRenaming(true);
-  }
-
   return (
     <>
       <Touchable
         accessibilityHint="Renames the project"
         isDisabled={isTakeActive}
         isDimmedWhenDisabled={false}
-        onPress={startRenaming}
+        onPress={() => setIsRenaming(true)}
         style={styles.touchArea}
       >
         <Text variant="button" numberOfLines={1}>
