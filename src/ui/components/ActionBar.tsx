@@ -10,21 +10,22 @@ import type { ActionItem } from './types';
 
 const BAR_HEIGHT = 60;
 const BOTTOM_MARGIN = 10;
+export const ACTION_BAR_INSET = BAR_HEIGHT + BOTTOM_MARGIN;
 
 interface ActionBarProps {
   /** Drawn before the items, as in "Bars 3–4". */
   label?: string;
   /** A control between the label and the items. */
   children?: ReactNode;
-  items: readonly ActionItem[];
+  items?: readonly ActionItem[];
   style?: StyleProp<ViewStyle>;
 }
 
-/** Floats over the bottom 70 points of its parent, and keeps toasts above itself. */
-export function ActionBar({ label, children, items, style }: ActionBarProps) {
+/** Floats over the bottom `ACTION_BAR_INSET` of its parent, and keeps toasts above itself. */
+export function ActionBar({ label, children, items = [], style }: ActionBarProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  useToastInset(BAR_HEIGHT + BOTTOM_MARGIN);
+  useToastInset(ACTION_BAR_INSET);
 
   return (
     <View role="toolbar" style={[styles.bar, style]}>
@@ -44,7 +45,14 @@ export function ActionBar({ label, children, items, style }: ActionBarProps) {
             style={styles.item}
           >
             <Icon size={22} color={colors[color]} />
-            <Text variant="tiny" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="tiny"
+              color={color}
+              isCentered
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.caption}
+            >
               {caption}
             </Text>
           </Touchable>
@@ -69,11 +77,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   label: { maxWidth: '45%', paddingLeft: 18, paddingRight: 12 },
   item: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minWidth: MIN_TOUCH_SIZE,
     height: BAR_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
   },
+  // Items with short captions share one width, and a longer caption widens its own.
+  caption: { minWidth: MIN_TOUCH_SIZE },
 }));

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { canOfferCalibration, isOverdub } from '../../domain/calibrationOffer';
 import type { OutputRoute } from '../../domain/types';
+import { ActionBar } from '../components/ActionBar';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -10,8 +11,8 @@ import { useEngine } from '../hooks/useEngine';
 import { runAction } from '../messages/runAction';
 import { useRootNavigation } from '../navigation/routes';
 import { useOutputRoute } from '../settings/useOutputRoute';
-import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE } from '../theme/metrics';
+import { useHasActionBar } from './actions/useHasActionBar';
 import { useEditorSession, useEditorState } from './useEditorSession';
 import { useTakeStart } from './useTakeStart';
 
@@ -25,7 +26,8 @@ const MESSAGE_BY_ROUTE: Record<OutputRoute, string> = {
 export function CalibrationOffer() {
   const isOverdubNext = useEditorState((state) => isOverdub(state.document, state.armedTrackId));
   const isTakeActive = useEditorState((state) => state.isTakeActive);
-  return isOverdubNext && !isTakeActive && <CurrentRouteOffer />;
+  const hasActionBar = useHasActionBar();
+  return isOverdubNext && !isTakeActive && !hasActionBar && <CurrentRouteOffer />;
 }
 
 /** Polls the route only while it is mounted. */
@@ -36,7 +38,6 @@ function CurrentRouteOffer() {
 }
 
 function OfferBanner({ route }: { route: OutputRoute }) {
-  const styles = useStyles();
   const navigation = useRootNavigation();
   const { settings } = useEngine();
   const { transport } = useEditorSession();
@@ -55,7 +56,7 @@ function OfferBanner({ route }: { route: OutputRoute }) {
   useTakeStart(() => runAction(endOffer));
 
   return (
-    <View style={styles.banner}>
+    <ActionBar>
       <Text variant="caption" weight="medium" style={styles.message}>
         {MESSAGE_BY_ROUTE[route]}
       </Text>
@@ -71,20 +72,11 @@ function OfferBanner({ route }: { route: OutputRoute }) {
         iconSize={18}
         onPress={() => runAction(endOffer)}
       />
-    </View>
+    </ActionBar>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: 20,
-    paddingRight: 4,
-    borderTopWidth: 1,
-    borderTopColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-  message: { flex: 1, paddingVertical: 4 },
+const styles = StyleSheet.create({
+  message: { flex: 1, paddingLeft: 18 },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingLeft: 8 },
-}));
+});

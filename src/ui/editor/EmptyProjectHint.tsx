@@ -1,26 +1,34 @@
 import Headphones from 'lucide-react-native/icons/headphones';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { listClips } from '../../domain/document';
 import { Text } from '../components/Text';
 import { useTheme } from '../theme/useTheme';
+import { useToastInset } from '../toast/useToastInset';
+import { useHasActionBar } from './actions/useHasActionBar';
 import { useEditorState, useTransportState } from './useEditorSession';
 
 export function EmptyProjectHint() {
-  const { colors } = useTheme();
   const isEmpty = useEditorState((state) => listClips(state.document).length === 0);
-  const hasActionBar = useEditorState((state) => Boolean(state.selectedItem ?? state.copiedClip));
-  const selectedBar = useEditorState((state) => state.selectedBar);
+  const hasActionBar = useHasActionBar();
   const isStopped = useTransportState((state) => state.status === 'stopped');
-  if (!isEmpty || !isStopped || hasActionBar) return null;
+  return isEmpty && isStopped && !hasActionBar && <RecordHint />;
+}
+
+function RecordHint() {
+  const { colors } = useTheme();
+  const selectedBar = useEditorState((state) => state.selectedBar);
+  const [height, setHeight] = useState(0);
+  useToastInset(height);
 
   return (
-    <View style={styles.hint}>
+    <View style={styles.hint} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
       <Text variant="rowTitle" isCentered>
         {`Tap Record to start at bar ${selectedBar + 1}`}
       </Text>
       <View style={styles.advice}>
         <Headphones size={16} color={colors.textMuted} />
-        <Text variant="caption" color="textMuted" style={styles.adviceText}>
+        <Text variant="caption" color="textMuted" isCentered style={styles.adviceText}>
           Headphones keep the click out of your take
         </Text>
       </View>
@@ -30,6 +38,13 @@ export function EmptyProjectHint() {
 
 const styles = StyleSheet.create({
   hint: { alignItems: 'center', gap: 4, paddingTop: 8, paddingBottom: 16, paddingHorizontal: 20 },
-  advice: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // With large text, the icon moves above the sentence.
+  advice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 6,
+  },
   adviceText: { flexShrink: 1, fontSize: 14 },
 });

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { ACTION_BAR_INSET } from '../components/ActionBar';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { TextInput } from '../components/TextInput';
@@ -10,6 +11,7 @@ import { useBackPress } from '../hooks/useBackPress';
 import { runAction } from '../messages/runAction';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii } from '../theme/metrics';
+import { useHasActionBar } from './actions/useHasActionBar';
 import { useEditorSession, useEditorState } from './useEditorSession';
 import { useSaveOnLeave } from './useSaveOnLeave';
 
@@ -21,6 +23,7 @@ export function NotesPanel({ onClose }: { onClose: () => void }) {
   const styles = useStyles();
   const height = useSafeAreaFrame().height * SCREEN_HEIGHT_RATIO;
   const isScreenFocused = useIsFocused();
+  const paddingBottom = useHasActionBar() ? ACTION_BAR_INSET : 0;
   const { editor } = useEditorSession();
   const savedText = useEditorState((state) => state.document.project.notes);
   const [text, setText] = useState(savedText);
@@ -47,7 +50,7 @@ export function NotesPanel({ onClose }: { onClose: () => void }) {
   }, [text]);
 
   return (
-    <View style={[styles.panel, { height }]}>
+    <View style={[styles.panel, { height, paddingBottom }]}>
       <View style={styles.header}>
         <Text role="heading" variant="sheetTitle">
           Notes
@@ -90,5 +93,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: 20,
     paddingRight: 10,
   },
-  input: { flex: 1, paddingHorizontal: 20, fontSize: 19, lineHeight: 29, textAlignVertical: 'top' },
+  input: {
+    flex: 1,
+    marginBottom: 8,
+    paddingHorizontal: 20,
+    fontSize: 19,
+    lineHeight: 29,
+    textAlignVertical: 'top',
+  },
 }));
