@@ -2,16 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useEditorState, useTransportState } from '../useEditorSession';
 import { InputLevelMeter } from './InputLevelMeter';
-import { ReplacementHint } from './ReplacementHint';
 
-/** What Record will do, or is doing, beside its button. */
+/** What Record is doing, beside its button. */
 export function RecordStatus() {
   const status = useTransportState((state) => state.status);
   const isTakeActive = useEditorState((state) => state.isTakeActive);
 
   function renderContent() {
     if (status === 'savingTake') return <ProgressLabel text="Saving…" />;
-    if (!isTakeActive) return <ReplacementHint />;
+    if (!isTakeActive) return null;
     if (status === 'starting') return <ProgressLabel text="Starting…" />;
     return <InputLevelMeter />;
   }

@@ -1,9 +1,14 @@
+import { View } from 'react-native';
 import { findClipToReplace } from '../../../engine/editor/findClipToReplace';
 import { Text } from '../../components/Text';
 import { getClipName } from '../../messages/describeEdit';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radii } from '../../theme/metrics';
 import { useEditorState, useTransportState } from '../useEditorSession';
 
+/** Sits on the transport's top edge, above Record, where a name has the whole width. */
 export function ReplacementHint() {
+  const styles = useStyles();
   const isPlaying = useTransportState((state) => state.status === 'playing');
   const clipName = useEditorState((state) => {
     const clip = findClipToReplace(state, isPlaying);
@@ -12,15 +17,37 @@ export function ReplacementHint() {
   if (clipName === undefined) return null;
 
   return (
-    <Text
-      variant="caption"
-      weight="medium"
-      color="record"
-      numberOfLines={2}
-      // At 360 points, the first word fills the space between Record and the position.
-      allowFontScaling={false}
-    >
-      {`Replaces\n${clipName}`}
-    </Text>
+    <View style={styles.layer}>
+      <View style={styles.pill}>
+        <Text
+          variant="tiny"
+          weight="semibold"
+          color="record"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >{`Replaces ${clipName}`}</Text>
+      </View>
+    </View>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  layer: {
+    position: 'absolute',
+    top: -9,
+    left: 32,
+    right: 32,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  pill: {
+    maxWidth: '100%',
+    height: 21,
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -12,8 +12,10 @@ import { useEditorSession, useEditorState, useTransportState } from '../useEdito
 import { PositionDisplay } from './PositionDisplay';
 import { RECORD_BUTTON_SIZE, RecordButton } from './RecordButton';
 import { RecordStatus } from './RecordStatus';
+import { ReplacementHint } from './ReplacementHint';
 
-const VERTICAL_PADDING = 12;
+const TOP_PADDING = 16;
+const MIN_BOTTOM_PADDING = 12;
 const BORDER_WIDTH = 1;
 
 /** `onBeforeStart` runs before Play and Record. If it throws, the transport does not start. */
@@ -26,8 +28,8 @@ export function TransportBar({ onBeforeStart }: { onBeforeStart: () => void }) {
   const isTakeActive = useEditorState((state) => state.isTakeActive);
   const isRunning = status !== 'stopped';
 
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, VERTICAL_PADDING);
-  useToastInset(BORDER_WIDTH + VERTICAL_PADDING + RECORD_BUTTON_SIZE + paddingBottom);
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);
+  useToastInset(BORDER_WIDTH + TOP_PADDING + RECORD_BUTTON_SIZE + paddingBottom);
 
   async function startPlayback() {
     onBeforeStart();
@@ -57,6 +59,7 @@ export function TransportBar({ onBeforeStart }: { onBeforeStart: () => void }) {
           onPress={() => runAction(isRunning ? transport.stopTransport : startPlayback)}
         />
       </View>
+      {!isTakeActive && <ReplacementHint />}
       <RecordButton
         isRecording={isTakeActive}
         isSaving={status === 'savingTake'}
@@ -75,7 +78,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    paddingTop: VERTICAL_PADDING,
+    paddingTop: TOP_PADDING,
     paddingHorizontal: 16,
     borderTopWidth: BORDER_WIDTH,
     borderTopColor: colors.outline,
