@@ -59,7 +59,7 @@ export function Menu({ label, items, isDisabled }: MenuProps) {
             isVisible={position !== undefined && !overlay.isClosing}
             style={[styles.popup, position]}
           >
-            <ScrollView alwaysBounceVertical={false} style={styles.items}>
+            <ScrollView alwaysBounceVertical={false}>
               <MenuItems items={items} overlay={overlay} />
             </ScrollView>
           </Fade>
@@ -76,9 +76,9 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     alignSelf: 'flex-end',
     flexShrink: 1,
     minWidth: 228,
+    paddingVertical: 6,
     borderRadius: radii.card,
     backgroundColor: isDark ? colors.surfaceRaised : colors.surface,
     boxShadow: `0 8px 32px ${colors.shadow}`,
   },
-  items: { borderRadius: radii.card },
 }));

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Menu as PaperMenu } from 'react-native-paper';
-import { DISABLED_OPACITY } from '../theme/metrics';
-import { MAX_FONT_SCALE, typography } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 import type { ActionItem } from './types';
 import type { OverlayController } from './useOverlay';
 
@@ -16,20 +15,21 @@ export function MenuItems({ items, overlay }: MenuItemsProps) {
   return (
     <View role="menu">
       {items.map(({ icon: Icon, label, onPress, isDestructive, isDisabled }) => {
-        const color = isDestructive ? colors.record : colors.text;
+        const color = isDestructive ? 'record' : 'text';
         return (
-          <PaperMenu.Item
+          <Touchable
             key={label}
-            title={label}
-            leadingIcon={() => <Icon size={22} color={color} />}
-            disabled={isDisabled}
+            role="menuitem"
+            aria-label={label}
+            isDisabled={isDisabled}
             onPress={() => overlay.closeAndRun(onPress)}
-            rippleColor={colors.accentTint}
-            titleMaxFontSizeMultiplier={MAX_FONT_SCALE}
-            titleStyle={[typography.bodyLarge, { color }]}
-            containerStyle={styles.itemContent}
-            style={[styles.item, isDisabled && styles.disabled]}
-          />
+            style={styles.item}
+          >
+            <Icon size={22} color={colors[color]} />
+            <Text variant="bodyLarge" color={color}>
+              {label}
+            </Text>
+          </Touchable>
         );
       })}
     </View>
@@ -37,7 +37,5 @@ export function MenuItems({ items, overlay }: MenuItemsProps) {
 }
 
 const styles = StyleSheet.create({
-  item: { height: 52, maxWidth: '100%', paddingHorizontal: 20 },
-  itemContent: { alignItems: 'center' },
-  disabled: { opacity: DISABLED_OPACITY },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 14, height: 52, paddingHorizontal: 20 },
 });
