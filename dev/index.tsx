@@ -11,9 +11,10 @@ Object.assign(TextInput.State, {
 });
 
 // A browser scrolls a clipped view to show a focused child, which a phone never does. That would
-// separate the grid's headers from its lanes.
+// separate the grid's headers from its lanes, or lift a sheet off the bottom edge.
 const styleSheet = new CSSStyleSheet();
 styleSheet.replaceSync('[data-testid="grid"] > div { overflow: clip; }');
+styleSheet.insertRule('[role="dialog"] [style*="overflow: hidden"] { overflow: clip !important; }');
 document.adoptedStyleSheets.push(styleSheet);
 
 // A browser follows a touch of up to a second with a click, which would hit the backdrop of the
