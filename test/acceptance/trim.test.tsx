@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { buildAudioFile, buildClip, buildDocument, FRAMES_PER_BAR } from '../builders';
+import { getRampSample } from '../engine/storeProject';
 import {
   advanceAudioTime,
+  getPlayedSample,
   launchAppWithProjects,
   openProject,
   pressControl,
 } from '../ui/appHarness';
-import { buildAudioFile, buildClip, buildDocument, FRAMES_PER_BAR } from '../builders';
-import { performAccessibilityAction } from '../ui/gestures';
-import { dragMarker, getPlayedSample } from '../ui/sheetHarness';
-import { getRampSample } from '../engine/storeProject';
+import { dragMarker, performAccessibilityAction } from '../ui/gestures';
 
 const FRAMES_PER_BEAT = FRAMES_PER_BAR / 4;
 /** The sheet shows the 8 beats of the file in 322 points. */
@@ -32,7 +32,7 @@ async function openTrimSheet(clipOverrides = {}) {
   return services;
 }
 
-describe('Trim a clip', () => {
+describe('Acceptance check 6: Trim a clip', () => {
   async function trimFirstBeat() {
     const services = await openTrimSheet();
     await dragMarker('trim-start', 1.2 * BEAT_WIDTH);
@@ -154,5 +154,5 @@ it('explains that missing audio cannot be trimmed', async () => {
 
   await pressControl('Trim');
 
-  expect(screen.getByText(/there's nothing to trim/)).toBeOnTheScreen();
+  expect(screen.getByText(/no longer on this phone/)).toBeOnTheScreen();
 });

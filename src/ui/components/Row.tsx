@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     gap: 16,
     minHeight: 44,
   },
-  titles: { flexShrink: 1 },
+  titles: { flexShrink: 1, paddingVertical: 2 },
 });

@@ -1,6 +1,6 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { radii } from '../theme/metrics';
+import { MIN_TOUCH_SIZE, radii } from '../theme/metrics';
 import { FieldLabel } from './FieldLabel';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,6 +14,7 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string; isDisabled?: boolean }[];
   value: Value;
   onValueChange: (value: Value) => void;
+  /** Ignores presses without dimming, which would flash during a short task. */
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -28,6 +29,7 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isTextLarge = useWindowDimensions().fontScale > 1;
 
   return (
     <View style={style}>
@@ -41,8 +43,9 @@ export function SegmentedControl<Value>({
               role="radio"
               aria-checked={isSelected}
               isDisabled={isDisabled || option.isDisabled}
+              isDimmedWhenDisabled={option.isDisabled === true}
               onPress={() => onValueChange(option.value)}
-              style={styles.touchArea}
+              style={[styles.touchArea, !isTextLarge && styles.equalWidth]}
             >
               <View style={[styles.segment, isSelected && styles.selectedSegment]}>
                 <Text
@@ -71,7 +74,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.background,
   },
-  touchArea: { flex: 1, paddingVertical: TRACK_PADDING },
+  touchArea: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    paddingVertical: TRACK_PADDING,
+  },
+  // With large text, a long caption needs the width that a short one leaves.
+  equalWidth: { flexBasis: 0 },
   segment: {
     height: 40,
     alignItems: 'center',

@@ -90,7 +90,11 @@ export function Sheet({
           handleComponent={SheetHandle}
           backgroundComponent={SheetBackground}
         >
-          <SheetContent {...contentProps} onHeightChange={setContentHeight} />
+          <SheetContent
+            {...contentProps}
+            isOverflowing={HANDLE_HEIGHT + contentHeight > sheetHeight}
+            onHeightChange={setContentHeight}
+          />
         </BottomSheet>
       </View>
     </Overlay>

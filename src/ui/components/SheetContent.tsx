@@ -1,6 +1,7 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { createThemedStyles } from '../theme/createThemedStyles';
 import { Text } from './Text';
 import { useBottomPadding } from './useBottomPadding';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
@@ -22,8 +23,10 @@ export function SheetContent({
   trailing,
   footer,
   children,
+  isOverflowing,
   onHeightChange,
-}: SheetContentProps & { onHeightChange: (height: number) => void }) {
+}: SheetContentProps & { isOverflowing: boolean; onHeightChange: (height: number) => void }) {
+  const styles = useStyles();
   const paddingBottom = useBottomPadding();
   const { scrollViewRef, contentRef, handleViewportLayout } = useFocusedInputScroll();
   const [bodyHeight, setBodyHeight] = useState(0);
@@ -59,13 +62,14 @@ export function SheetContent({
         style={[Boolean(footer) && styles.footer, { paddingBottom }]}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
+        {isOverflowing && <View style={styles.separator} />}
         {footer}
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   body: { gap: 16, paddingHorizontal: SHEET_PADDING_X, paddingTop: 4 },
   header: { gap: 2 },
@@ -73,4 +77,12 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   trailing: { maxWidth: '60%' },
   footer: { gap: 10, paddingHorizontal: SHEET_PADDING_X, paddingTop: 16 },
-});
+  separator: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.outline,
+  },
+}));

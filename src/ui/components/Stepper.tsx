@@ -18,6 +18,8 @@ import { TextInput } from './TextInput';
 
 /** The advance of a tabular digit at font scale 1. */
 const DIGIT_WIDTH = 11.5;
+/** The input reaches this far under its unit, so that one digit has a full touch area. */
+const UNIT_OVERLAP = 24;
 
 const keyboardTypes = {
   integer: 'number-pad',
@@ -78,11 +80,12 @@ export function Stepper({
         autoCorrect={false}
         selectTextOnFocus
         maxLength={6}
-        hitSlop={hasUnit ? { right: MIN_TOUCH_SIZE / 2 } : undefined}
         style={[
           styles.input,
           hasUnit && styles.inputBeforeUnit,
-          { width: Math.ceil(text.length * DIGIT_WIDTH * fontScale) },
+          {
+            width: Math.ceil(text.length * DIGIT_WIDTH * fontScale) + (hasUnit ? UNIT_OVERLAP : 0),
+          },
         ]}
       />
       {hasUnit && (
@@ -115,6 +118,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: fontFamilies.semibold,
     fontVariant: ['tabular-nums'],
   },
-  inputBeforeUnit: { minWidth: MIN_TOUCH_SIZE / 2, textAlign: 'right' },
+  inputBeforeUnit: {
+    minWidth: MIN_TOUCH_SIZE,
+    marginRight: -UNIT_OVERLAP,
+    paddingRight: UNIT_OVERLAP,
+    textAlign: 'right',
+  },
   unit: { marginLeft: 4, pointerEvents: 'none' },
 }));

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { DISABLED_OPACITY, radii } from '../theme/metrics';
+import { radii } from '../theme/metrics';
 import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
 import { Text } from './Text';
@@ -26,14 +26,7 @@ export function TextField({
   return (
     <View>
       <FieldLabel>{inputProps.label}</FieldLabel>
-      <View
-        style={[
-          styles.frame,
-          isFocused && styles.focused,
-          Boolean(error) && styles.invalid,
-          isDisabled && styles.disabled,
-        ]}
-      >
+      <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         <TextInput
           returnKeyType="done"
           {...inputProps}
@@ -67,7 +60,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   focused: { borderColor: colors.accentText },
   invalid: { borderColor: colors.record },
-  disabled: { opacity: DISABLED_OPACITY },
   input: { flex: 1, height: 46, paddingHorizontal: 13 },
   suffix: { paddingRight: 13 },
 }));

@@ -18,7 +18,7 @@ const TITLE = 'Recording needs\nthe microphone';
 const UNDETERMINED_STATUS = {
   icon: Mic,
   tone: 'accent',
-  message: 'Allow it when your phone asks.\nYour recordings stay on this phone.',
+  message: 'Allow it when your phone asks. Your recordings stay on this phone.',
 } as const;
 
 const DENIED_STATUS = {

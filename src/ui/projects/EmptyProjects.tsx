@@ -1,10 +1,12 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StatusView } from '../components/StatusView';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { trackColors } from '../theme/theme';
 
 const CELL_WIDTH = 60;
 const CELL_GAP = 4;
+/** At font scale 1. A shorter window needs the third row's height for the message. */
+const MIN_FULL_HEIGHT = 600;
 
 /** The heights of the waveform's lines, in points. */
 const DRUM_HEIGHTS = [46, 30, 17, 11, 8, 6, 24, 16, 10, 7, 6, 40, 26, 15, 10, 7, 32, 21, 13, 9, 7];
@@ -24,6 +26,7 @@ export function EmptyProjects() {
 
 function GridIllustration() {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
   const emptyCell = <View style={styles.cell} />;
   return (
     <View aria-hidden style={styles.grid}>
@@ -36,12 +39,14 @@ function GridIllustration() {
         {emptyCell}
         <IllustratedClip colorIndex={1} lengthBars={3} lineHeights={BASS_HEIGHTS} />
       </View>
-      <View style={styles.row}>
-        {emptyCell}
-        {emptyCell}
-        <IllustratedClip colorIndex={2} lengthBars={1} lineHeights={VOICE_HEIGHTS} />
-        {emptyCell}
-      </View>
+      {height >= MIN_FULL_HEIGHT * fontScale && (
+        <View style={styles.row}>
+          {emptyCell}
+          {emptyCell}
+          <IllustratedClip colorIndex={2} lengthBars={1} lineHeights={VOICE_HEIGHTS} />
+          {emptyCell}
+        </View>
+      )}
     </View>
   );
 }

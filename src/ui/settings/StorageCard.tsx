@@ -15,14 +15,6 @@ import { useEngine } from '../hooks/useEngine';
 import { showToast } from '../toast/showToast';
 import { StorageMeter } from './StorageMeter';
 
-function describeDeletion({ unusedByteCount, unusedFileCount }: StorageUsage): string {
-  const consequence =
-    unusedFileCount === 1
-      ? 'No clip uses this take. It leaves the Takes list'
-      : 'No clip uses these takes. They leave the Takes list';
-  return `This frees ${formatByteSize(unusedByteCount)}. ${consequence} and can't be restored.`;
-}
-
 export function StorageCard() {
   const engine = useEngine();
   const [usage, setUsage] = useState<StorageUsage | 'loading' | 'failed'>('loading');
@@ -61,7 +53,7 @@ export function StorageCard() {
       {isConfirming && (
         <ConfirmDialog
           title={`Delete ${formatCount(usage.unusedFileCount, 'unused take')}?`}
-          message={describeDeletion(usage)}
+          message={`This frees ${formatByteSize(usage.unusedByteCount)} and can't be undone. Your clips stay as they are.`}
           confirmLabel="Delete"
           isDestructive
           onConfirm={() => deleteAudio(usage.unusedByteCount)}

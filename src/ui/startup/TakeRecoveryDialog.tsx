@@ -9,7 +9,7 @@ import { useEngine } from '../hooks/useEngine';
 
 function describeRecovery(recovery: TakeRecovery): string {
   if (recovery.status === 'failed') {
-    return "A take couldn't be restored yet. Its audio is safe: free some space and reopen the app.";
+    return 'Its audio is safe. Free some space, then reopen the app.';
   }
   const takeName = getAudioFileName(recovery.audioFile);
   return recovery.isPlaced
@@ -31,7 +31,7 @@ export function TakeRecoveryDialog() {
       title={hasFailure ? 'Unfinished take' : 'Take recovered'}
       footer={<Button label="OK" onPress={overlay.close} />}
     >
-      <Text color="textMuted">The app closed before your take was saved.</Text>
+      <Text color="textMuted">The app closed before saving it.</Text>
       <Text>{takeRecoveries.map(describeRecovery).join('\n')}</Text>
     </Dialog>
   );

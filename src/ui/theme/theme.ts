@@ -47,7 +47,7 @@ const lightColors: Record<ColorName, string> = {
   success: '#0B7560',
   successTint: 'rgba(79, 214, 184, 0.24)',
   backdrop: 'rgba(23, 23, 28, 0.45)',
-  shadow: 'rgba(23, 23, 28, 0.22)',
+  shadow: 'rgba(23, 23, 28, 0.3)',
 };
 
 export const trackColors = ['#FF9364', '#4FD6B8', '#A99BFF', '#62B8FF', '#FF8FC2', '#B9DE5C'];

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_BAR_COUNT, MAX_BEATS_PER_BAR, MIN_BEATS_PER_BAR } from '../../../domain/limits';
 import { getSecondsPerBar } from '../../../domain/timing';
 import { Button } from '../../components/Button';
@@ -70,7 +70,7 @@ export function ProjectSettingsSheet({ onClose }: { onClose: () => void }) {
           />
         </Row>
         <Row title="Sample rate" subtitle="Set when the project was made">
-          <Text variant="bodyLarge" color="textMuted">
+          <Text variant="bodyLarge" color="textMuted" style={styles.value}>
             {formatSampleRate(sampleRate)}
           </Text>
         </Row>
@@ -78,3 +78,5 @@ export function ProjectSettingsSheet({ onClose }: { onClose: () => void }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ value: { flexShrink: 0 } });

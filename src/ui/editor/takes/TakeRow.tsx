@@ -38,7 +38,7 @@ export function TakeRow({ take, isPlaying, onPlayPress, onPlacePress }: TakeRowP
         onPress={onPlayPress}
       />
       <View accessible style={styles.labels}>
-        <Text variant="rowTitle" numberOfLines={1}>
+        <Text variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
           {name}
         </Text>
         <Text variant="caption" color={isMissing ? 'record' : 'textMuted'} numberOfLines={1}>

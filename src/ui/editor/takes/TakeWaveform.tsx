@@ -11,7 +11,7 @@ import { AuditionPlayhead } from '../waveformPanel/AuditionPlayhead';
 import { useNormalizationGain } from '../waveformPanel/useNormalizationGain';
 
 /** The width of a row's margins, buttons and labels. The waveform takes what is left. */
-const RESERVED_WIDTH = 284;
+const RESERVED_WIDTH = 296;
 const MIN_WIDTH = 48;
 const MAX_WIDTH = 120;
 const HEIGHT = 34;

@@ -15,7 +15,7 @@ import { TakeList } from './TakeList';
 
 function describeSelectedCell({ document, armedTrackId, selectedBar }: EditorState): string {
   const trackName = document.tracks.find(({ id }) => id === armedTrackId)?.name ?? 'a new track';
-  return `on ${trackName} at bar ${selectedBar + 1}`;
+  return `on ${trackName} at bar\u00a0${selectedBar + 1}`;
 }
 
 export function TakesSheet({ onClose }: { onClose: () => void }) {

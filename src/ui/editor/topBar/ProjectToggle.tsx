@@ -7,8 +7,8 @@ import { radii } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { useEditorSession, useEditorState } from '../useEditorSession';
 
-/** At this scale the three captions still leave room for a five-character BPM at 360 points. */
-const MAX_CAPTION_SCALE = 1.15;
+/** At this scale the captions still leave room for a five-character BPM at 360 points. */
+export const MAX_CAPTION_SCALE = 1.15;
 
 interface ProjectToggleProps {
   field: 'metronomeOn' | 'countInOn' | 'loopEnabled';
@@ -44,6 +44,7 @@ export function ProjectToggle({
       aria-label={label}
       aria-checked={isOn}
       isDisabled={isDisabled}
+      isDimmedWhenDisabled={!isOn}
       onPress={() => runAction(toggleField)}
       style={[styles.toggle, isOn && styles.checked]}
     >

@@ -12,7 +12,7 @@ import { useEditorSession, useEditorState } from '../useEditorSession';
 import { useTapTempo } from '../useTapTempo';
 import { applyBpm } from './applyBpm';
 import { BpmField, type BpmFieldHandle } from './BpmField';
-import { ProjectToggle } from './ProjectToggle';
+import { MAX_CAPTION_SCALE, ProjectToggle } from './ProjectToggle';
 
 const TAP_PADDING = 4;
 
@@ -38,7 +38,9 @@ export function TempoBar({ bpmFieldRef }: { bpmFieldRef: RefObject<BpmFieldHandl
           style={styles.tapTouchArea}
         >
           <View style={styles.tapButton}>
-            <Text weight="semibold">Tap</Text>
+            <Text weight="semibold" maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
+              Tap
+            </Text>
           </View>
         </Touchable>
       </View>

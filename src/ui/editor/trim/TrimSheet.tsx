@@ -32,7 +32,7 @@ export function TrimSheet({ clipId, onClose }: { clipId: string; onClose: () => 
       <SheetMessage
         icon={FileX}
         title="Missing audio"
-        message="This clip's recording is no longer on this phone, so there's nothing to trim."
+        message="This recording is no longer on this phone."
       />
     </Sheet>
   );

@@ -66,18 +66,22 @@ export function Overview({ audioFile, fullRange, viewport, actions, width }: Ove
         <View
           style={[styles.thumb, { left: (startX + endX - thumbWidth) / 2, width: thumbWidth }]}
         />
-        <ViewportWaveform
-          audioFile={audioFile}
-          viewport={overview}
-          color={colors.textMuted}
-          height={WAVEFORM_HEIGHT}
-        />
+        <View style={[styles.waveform, { width: convertFrameToX(endFrame, overview) }]}>
+          <ViewportWaveform
+            audioFile={audioFile}
+            viewport={overview}
+            color={colors.textMuted}
+            height={WAVEFORM_HEIGHT}
+          />
+        </View>
       </View>
     </GestureDetector>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // Clips a take's post-roll, which lies beyond `fullRange`.
+  waveform: { flex: 1, overflow: 'hidden' },
   thumb: {
     position: 'absolute',
     top: 8,

@@ -33,7 +33,7 @@ export function CalibrationResult(props: CalibrationResultProps) {
         </View>
       }
       title={`${OUTPUT_ROUTE_NAMES[route]} measured`}
-      message={`New takes will move ${shift},\nso they land where you played them.`}
+      message={`New takes will move ${shift}, so\u00a0they land where you played them.`}
       actions={
         <>
           <Button label={`Use ${roundedMs} ms`} onPress={onAccept} />
