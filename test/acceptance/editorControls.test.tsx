@@ -239,6 +239,17 @@ describe('Notes', () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue(LYRICS);
   });
 
+  it('take the space of the tempo bar while the keyboard is open', async () => {
+    await openEmptyProject();
+    await pressMenuItem('Notes');
+    const endCoordinates = { screenX: 0, screenY: 544, width: 390, height: 300 };
+
+    await fireEventAsync(screen.getByLabelText('Notes'), 'focus');
+    await act(async () => DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates }));
+
+    expect(screen.queryByLabelText('BPM')).toBeNull();
+  });
+
   if (Platform.OS === 'android') {
     it("close on the system's Back, which leaves the editor open", async () => {
       await openEmptyProject();

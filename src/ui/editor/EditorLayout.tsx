@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../components/Screen';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { SelectionActionBar } from './actions/SelectionActionBar';
 import { CalibrationOffer } from './CalibrationOffer';
 import { EmptyProjectHint } from './EmptyProjectHint';
@@ -14,26 +15,33 @@ import { TransportBar } from './transport/TransportBar';
 
 export function EditorLayout() {
   const bpmFieldRef = useRef<BpmFieldHandle>(null);
-  const [isNotesPanelOpen, setIsNotesPanelOpen] = useState(false);
+  const [notesStatus, setNotesStatus] = useState<'closed' | 'open' | 'focused'>('closed');
+  const isNotesPanelOpen = notesStatus !== 'closed';
+  // On a small phone, the keyboard and all of the bars would leave the notes less than one line.
+  const isTypingNotes = useIsKeyboardVisible() && notesStatus === 'focused';
 
   return (
     <Screen hasBottomBar>
-      <TopBar onOpenNotes={() => setIsNotesPanelOpen(true)} />
-      <TempoBar bpmFieldRef={bpmFieldRef} />
+      <TopBar onOpenNotes={() => setNotesStatus('open')} />
+      {!isTypingNotes && <TempoBar bpmFieldRef={bpmFieldRef} />}
       <View style={styles.area}>
         <View style={styles.area}>
           <Grid />
           <CountInOverlay isNotesPanelOpen={isNotesPanelOpen} />
         </View>
         {isNotesPanelOpen ? (
-          <NotesPanel onClose={() => setIsNotesPanelOpen(false)} />
+          <NotesPanel
+            isTyping={isTypingNotes}
+            onFocusChange={(isFocused) => setNotesStatus(isFocused ? 'focused' : 'open')}
+            onClose={() => setNotesStatus('closed')}
+          />
         ) : (
           <>
             <EmptyProjectHint />
             <CalibrationOffer />
           </>
         )}
-        <SelectionActionBar />
+        {!isTypingNotes && <SelectionActionBar />}
       </View>
       <TransportBar onBeforeStart={() => bpmFieldRef.current?.submitText()} />
     </Screen>

@@ -18,12 +18,19 @@ import { useSaveOnLeave } from './useSaveOnLeave';
 const SAVE_DEBOUNCE_MS = 300;
 const SCREEN_HEIGHT_RATIO = 0.345;
 
+interface NotesPanelProps {
+  /** True while the keyboard is open for the notes, which hides the action bar. */
+  isTyping: boolean;
+  onFocusChange: (isFocused: boolean) => void;
+  onClose: () => void;
+}
+
 /** Not modal: the grid and the transport stay usable. The keyboard shrinks the grid first. */
-export function NotesPanel({ onClose }: { onClose: () => void }) {
+export function NotesPanel({ isTyping, onFocusChange, onClose }: NotesPanelProps) {
   const styles = useStyles();
   const height = useSafeAreaFrame().height * SCREEN_HEIGHT_RATIO;
   const isScreenFocused = useIsFocused();
-  const paddingBottom = useHasActionBar() ? ACTION_BAR_INSET : 0;
+  const paddingBottom = useHasActionBar() && !isTyping ? ACTION_BAR_INSET : 0;
   const { editor } = useEditorSession();
   const savedText = useEditorState((state) => state.document.project.notes);
   const [text, setText] = useState(savedText);
@@ -39,6 +46,11 @@ export function NotesPanel({ onClose }: { onClose: () => void }) {
   function closePanel() {
     saveText();
     onClose();
+  }
+
+  function handleBlur() {
+    onFocusChange(false);
+    runAction(saveText);
   }
 
   useSaveOnLeave(saveText);
@@ -70,7 +82,8 @@ export function NotesPanel({ onClose }: { onClose: () => void }) {
         autoCorrect={false}
         value={text}
         onChangeText={setText}
-        onBlur={() => runAction(saveText)}
+        onFocus={() => onFocusChange(true)}
+        onBlur={handleBlur}
         style={styles.input}
       />
     </View>

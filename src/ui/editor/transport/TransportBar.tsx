@@ -1,8 +1,8 @@
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import { Keyboard, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { PlayButton } from '../../components/PlayButton';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { runAction } from '../../messages/runAction';
 import { useRootNavigation } from '../../navigation/routes';
 import { useMicrophoneAccess } from '../../permission/useMicrophoneAccess';
@@ -28,7 +28,7 @@ export function TransportBar({ onBeforeStart }: { onBeforeStart: () => void }) {
   const isTakeActive = useEditorState((state) => state.isTakeActive);
   const isRunning = status !== 'stopped';
 
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);
+  const paddingBottom = Math.max(useBottomInset(), MIN_BOTTOM_PADDING);
   useToastInset(BORDER_WIDTH + TOP_PADDING + RECORD_BUTTON_SIZE + paddingBottom);
 
   async function startPlayback() {
