@@ -1,5 +1,5 @@
 import { useState, type RefObject } from 'react';
-import { Keyboard, Pressable, View, type TextInput as NativeTextInput } from 'react-native';
+import { Pressable, View, type TextInput as NativeTextInput } from 'react-native';
 import { Text } from '../components/Text';
 import { TextInput } from '../components/TextInput';
 import { useBlurOnKeyboardHide } from '../hooks/useBlurOnKeyboardHide';
