@@ -1,10 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import { encodeWav } from '../test/wav';
 import { test } from './support/fixtures';
-import { importFile } from './support/importFile';
+import { CLIP_LABEL, openProjectWithClip } from './support/steps';
 import { dragTouch, getCenterPoint, moveTouches } from './support/touch';
 
-const CLIP_LABEL = 'riff.wav, Track 1, bars 1 to 2';
 /** In points, at the default zoom. */
 const BAR_WIDTH = 61;
 const ROW_HEIGHT = 108;
@@ -19,10 +17,7 @@ function getCenter(page: Page, label: string) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await page.goto('/');
-  await page.getByRole('button', { name: 'New project' }).click();
-  await importFile(page, 'riff.wav', encodeWav([new Int16Array(4 * 48_000).fill(8000)], 48_000));
-  await expect(getByExactLabel(page, CLIP_LABEL)).toBeVisible();
+  await openProjectWithClip(page);
   await getByExactLabel(page, 'Add track').click();
 });
 

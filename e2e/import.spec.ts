@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { WaveFile } from 'wavefile';
 import { test } from './support/fixtures';
 import { importFile } from './support/importFile';
+import { openNewProject } from './support/steps';
 
 /** 2.6 seconds: 100 empty MPEG-1 Layer III packets at 128 kbit/s and 44.1 kHz. */
 function encodeSilentMp3(): Uint8Array {
@@ -19,8 +20,7 @@ function encodeFloat64Wav(): Uint8Array {
 }
 
 test("a file's content decides how it is decoded", async ({ page }) => {
-  await page.goto('/');
-  await page.getByRole('button', { name: 'New project' }).click();
+  await openNewProject(page);
 
   await importFile(page, 'lyrics.mp3', Buffer.from('Verse 1: Am, F, C, G'));
   await expect(page.getByText("Couldn't read this file")).toBeVisible();

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { parseWav } from '../test/wav';
 import { test } from './support/fixtures';
 import { recordTake, waitForPlayheadBar } from './support/recording';
+import { clickButton, clickMenuItem, openNewProject } from './support/steps';
 
 /** A new project has 120 BPM in 4/4 at 48 kHz. */
 const FRAMES_PER_MS = 48;
@@ -13,13 +14,8 @@ function isAudible(sample: number): boolean {
   return Math.abs(sample) > 1000;
 }
 
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function exportMix(page: Page) {
-  await clickButton(page, 'More');
-  await page.getByRole('menuitem', { name: 'Export' }).click();
+  await clickMenuItem(page, 'Export');
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     clickButton(page, 'Export and share'),
@@ -30,8 +26,7 @@ async function exportMix(page: Page) {
 test('two recorded tracks play, survive a reload and export as one stereo WAV', async ({
   page,
 }) => {
-  await page.goto('/');
-  await clickButton(page, 'New project');
+  await openNewProject(page);
   await recordTake(page, 1);
   await expect(page.getByLabel(/^Take 1, Track 1, bars 1 to [23]$/)).toBeVisible();
   await clickButton(page, 'Add track');
@@ -58,8 +53,7 @@ test('two recorded tracks play, survive a reload and export as one stereo WAV', 
 test('a first take through the loopback has its clicks within 3 ms of the beats', async ({
   page,
 }) => {
-  await page.goto('/?microphone=loopback');
-  await clickButton(page, 'New project');
+  await openNewProject(page, '/?microphone=loopback');
   await recordTake(page, 1);
 
   const [samples] = (await exportMix(page)).channels;

@@ -1,11 +1,9 @@
 import { expect, type Page } from '@playwright/test';
-import { encodeWav } from '../test/wav';
 import { test } from './support/fixtures';
-import { importFile } from './support/importFile';
+import { CLIP_LABEL, openProjectWithClip } from './support/steps';
 import { dragTouch, getCenterPoint, moveTouches } from './support/touch';
 
-/** Two bars of a new project. The sheet shows their 8 beats in 322 points. */
-const RIFF_BYTES = encodeWav([new Int16Array(4 * 48_000).fill(8000)], 48_000);
+/** The sheet shows the clip's 8 beats in 322 points. */
 const BEAT_WIDTH = 322 / 8;
 
 async function getHandlePoint(page: Page, name: string) {
@@ -21,10 +19,8 @@ async function dragHandle(page: Page, name: string, distance: number): Promise<v
 }
 
 test.beforeEach(async ({ page }) => {
-  await page.goto('/');
-  await page.getByRole('button', { name: 'New project' }).click();
-  await importFile(page, 'riff.wav', RIFF_BYTES);
-  await page.getByLabel('riff.wav, Track 1, bars 1 to 2').tap();
+  await openProjectWithClip(page);
+  await page.getByLabel(CLIP_LABEL).tap();
   await page.getByRole('button', { name: 'Trim' }).tap();
 });
 
@@ -54,6 +50,7 @@ test('a free trim handle moves by milliseconds after zooming in', async ({ page 
 
 test('a pinch with one finger on a trim handle zooms and does not trim', async ({ page }) => {
   const { x, y } = await getHandlePoint(page, 'Trim start');
+  await expect(page.getByText('2.4', { exact: true })).toBeVisible();
 
   await moveTouches(page, [
     [
