@@ -1,10 +1,11 @@
 import { current, isDraft } from 'immer';
 import { getClipEndBar } from './clip';
+import { listRows } from './listRows';
 import type { BarRange, Cell, Clip, Project, ProjectDocument, Track } from './types';
 
 /** Returns plain objects also for a draft, where a proxy per clip would be slow. Do not mutate them. */
-export function listClips({ clips }: ProjectDocument): Clip[] {
-  return Object.values(isDraft(clips) ? current(clips) : clips);
+export function listClips({ clips }: ProjectDocument): readonly Clip[] {
+  return listRows(isDraft(clips) ? current(clips) : clips);
 }
 
 /** Sorted by `startBar`. */

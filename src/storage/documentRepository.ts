@@ -1,22 +1,11 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { ProjectDocument } from '../domain/types';
 import type { Database } from '../services/database';
-import { deleteRows, upsertRows } from './rowWriter';
+import { deleteRemovedRows, insertRows, saveChangedRows } from './rowWriter';
 import { audioFiles, clips, projects, tracks } from './schema';
 
-type RowsById<Row> = Record<string, Row>;
-
-function indexRowsById<Row extends { id: string }>(rows: Row[]): RowsById<Row> {
+function indexRowsById<Row extends { id: string }>(rows: Row[]): Record<string, Row> {
   return Object.fromEntries(rows.map((row) => [row.id, row]));
-}
-
-/** Immer keeps the identity of the rows that an edit did not change. */
-function listChangedRows<Row extends { id: string }>(before: RowsById<Row>, after: RowsById<Row>) {
-  return before === after ? [] : Object.values(after).filter((row) => row !== before[row.id]);
-}
-
-function listRemovedIds<Row>(before: RowsById<Row>, after: RowsById<Row>): string[] {
-  return before === after ? [] : Object.keys(before).filter((id) => !(id in after));
 }
 
 export function loadDocument(database: Database, projectId: string): ProjectDocument {
@@ -52,9 +41,9 @@ export function loadDocument(database: Database, projectId: string): ProjectDocu
 /** Call inside a transaction. */
 export function insertDocument(transaction: Database, document: ProjectDocument): void {
   transaction.insert(projects).values(document.project).run();
-  upsertRows(transaction, tracks, document.tracks);
-  upsertRows(transaction, audioFiles, Object.values(document.audioFiles));
-  upsertRows(transaction, clips, Object.values(document.clips));
+  insertRows(transaction, tracks, document.tracks);
+  insertRows(transaction, audioFiles, Object.values(document.audioFiles));
+  insertRows(transaction, clips, Object.values(document.clips));
 }
 
 /**
@@ -68,10 +57,16 @@ export function updateDocument(
 ): void {
   const tracksBefore = indexRowsById(before.tracks);
   const tracksAfter = indexRowsById(after.tracks);
-  upsertRows(transaction, projects, [after.project]);
-  upsertRows(transaction, tracks, listChangedRows(tracksBefore, tracksAfter));
-  upsertRows(transaction, audioFiles, listChangedRows(before.audioFiles, after.audioFiles));
-  upsertRows(transaction, clips, listChangedRows(before.clips, after.clips));
-  deleteRows(transaction, clips, listRemovedIds(before.clips, after.clips));
-  deleteRows(transaction, tracks, listRemovedIds(tracksBefore, tracksAfter));
+  const projectId = after.project.id;
+  saveChangedRows(
+    transaction,
+    projects,
+    { [projectId]: before.project },
+    { [projectId]: after.project },
+  );
+  saveChangedRows(transaction, tracks, tracksBefore, tracksAfter);
+  saveChangedRows(transaction, audioFiles, before.audioFiles, after.audioFiles);
+  saveChangedRows(transaction, clips, before.clips, after.clips);
+  deleteRemovedRows(transaction, clips, before.clips, after.clips);
+  deleteRemovedRows(transaction, tracks, tracksBefore, tracksAfter);
 }
