@@ -4,7 +4,12 @@ import type { FilePath } from '../../services/fileStore';
 import { getProjectDirectoryPath, resolveAudioFilePath } from '../../storage/audioFilePaths';
 import { loadDocument } from '../../storage/documentRepository';
 import type { EngineContext } from '../context';
-import { createRangedSource, createTextSource } from '../export/byteSource';
+import {
+  concatenateSources,
+  createRangedSource,
+  createTextSource,
+  type ByteSource,
+} from '../export/byteSource';
 import { writeExportFile } from '../export/exportFile';
 import { createFileName } from '../export/fileName';
 import { createZipSource, ZIP_MIME_TYPE, type ZipEntrySource } from '../export/zipSource';
@@ -34,6 +39,21 @@ async function readProject(
   return { project, entries };
 }
 
+/** Encodes one project at a time, because encoding a thousand at once would block input. */
+async function createManifestSource(
+  projects: ManifestProject[],
+  reportProgress: ReportProgress,
+): Promise<ByteSource> {
+  const header = `{"format":"${MANIFEST_FORMAT}","version":${MANIFEST_VERSION},"projects":[`;
+  const projectSources: ByteSource[] = [];
+  for (const project of projects) {
+    const separator = projectSources.length > 0 ? ',' : '';
+    projectSources.push(createTextSource(separator + JSON.stringify(project)));
+    await reportProgress(0);
+  }
+  return concatenateSources([createTextSource(header), ...projectSources, createTextSource(']}')]);
+}
+
 function createBackupFileName(projects: ManifestProject[], date: Date): string {
   const subject = projects.length === 1 ? projects[0].name : 'Audio Grid';
   return createFileName(`${subject} backup`, ` ${format(date, 'yyyy-MM-dd')}.zip`);
@@ -53,9 +73,8 @@ async function writeBackupFile(
     await reportProgress(0);
   }
 
-  const manifest = { format: MANIFEST_FORMAT, version: MANIFEST_VERSION, projects };
   const source = createZipSource([
-    { name: MANIFEST_ENTRY_NAME, source: createTextSource(JSON.stringify(manifest)) },
+    { name: MANIFEST_ENTRY_NAME, source: await createManifestSource(projects, reportProgress) },
     ...audioEntries,
   ]);
   const fileName = createBackupFileName(projects, context.services.clock.getCurrentDate());

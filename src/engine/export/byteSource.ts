@@ -32,3 +32,12 @@ export function createTextSource(text: string): ByteSource {
     bytes.slice(byteOffset, byteOffset + byteCount),
   );
 }
+
+export function concatenateSources(sources: ByteSource[]): ByteSource {
+  return {
+    byteCount: sources.reduce((sum, source) => sum + source.byteCount, 0),
+    async streamBlocks(writeBlock) {
+      for (const source of sources) await source.streamBlocks(writeBlock);
+    },
+  };
+}
