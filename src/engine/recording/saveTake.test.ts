@@ -1,3 +1,4 @@
+import { trackLargestTransfer } from '../../../test/engine/exportHarness';
 import { NO_HELD_RESOURCES, openRecordingSession } from '../../../test/engine/recordingHarness';
 
 async function recordForOneSecond() {
@@ -41,6 +42,16 @@ it('loses no input to a stall of the JavaScript thread', async () => {
   await pressStop();
 
   expect(getTakeSeconds()).toBeCloseTo(4, 1);
+});
+
+it('transfers at most one input block of 2,048 bytes at a time for a take of 6 s', async () => {
+  const { clock, services, pressStop } = await recordForOneSecond();
+  const getLargestTransfer = trackLargestTransfer(services);
+
+  await clock.advanceTime(5);
+  await pressStop();
+
+  expect(getLargestTransfer()).toBe(2048);
 });
 
 it('reports a discarded take when its pending row cannot be deleted', async () => {
