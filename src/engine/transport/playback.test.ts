@@ -94,6 +94,18 @@ describe('Stop', () => {
 
     expect(findLargestStep(renderSeconds(1, 1.1))).toBeLessThan(20);
   });
+
+  it.each([
+    { idleSeconds: 1.9, isOpen: true },
+    { idleSeconds: 2.1, isOpen: false },
+  ])('closes the output after 2 s: at $idleSeconds s isOpen is $isOpen', async (row) => {
+    const { transport, services } = await playToSeconds(0.1);
+    await transport.stopTransport();
+
+    await services.clock.advanceTime(row.idleSeconds);
+
+    expect(services.audioOutput.isOpen()).toBe(row.isOpen);
+  });
 });
 
 describe('a seek during playback', () => {
