@@ -13,8 +13,9 @@ export default defineConfig({
   testDir: 'e2e',
   timeout: 90_000,
   expect: { timeout: 15_000 },
-  // The flows record and play in real time, so they must not compete for the CPU.
-  workers: 1,
+  // The flows mostly wait. They record in real time, so more workers could cause dropouts.
+  workers: 2,
+  fullyParallel: true,
   reporter: 'list',
   use: {
     baseURL: process.env.PREVIEW_URL ?? `http://localhost:${PORT}`,

@@ -55,11 +55,12 @@ test('a drag on the ruler sets the loop', async ({ page }) => {
   await dragTouch(page, { x: startX, y }, { x: startX + 1.55 * BAR_WIDTH, y });
 
   await expect(getByExactLabel(page, 'Loop')).toBeChecked();
-  const loopBox = await page.getByTestId('loop-range').boundingBox();
-  expect(loopBox).toMatchObject({
-    x: expect.closeTo(startX, 0),
-    width: expect.closeTo(2 * BAR_WIDTH, 0),
-  });
+  await expect
+    .poll(() => page.getByTestId('loop-range').boundingBox())
+    .toMatchObject({
+      x: expect.closeTo(startX, 0),
+      width: expect.closeTo(2 * BAR_WIDTH, 0),
+    });
 });
 
 for (const label of ['Track 2, bar 2', CLIP_LABEL]) {

@@ -16,7 +16,10 @@ test('a long press duplicates a project, and its toast leaves the buttons free',
   await dragTouch(page, rowPoint, rowPoint, LONG_PRESS_MS);
   await page.getByRole('menuitem', { name: 'Duplicate' }).click();
 
-  const toastBox = await page.getByRole('alert').filter({ hasText: 'Idea 1 copy' }).boundingBox();
+  const toast = page.getByRole('alert').filter({ hasText: 'Idea 1 copy' });
+  // This waits until the toast has stopped moving.
+  await toast.scrollIntoViewIfNeeded();
+  const toastBox = await toast.boundingBox();
   const buttonBox = await newProjectButton.boundingBox();
   if (!toastBox || !buttonBox) throw new Error('the toast and the button must have bounding boxes');
   expect(toastBox.y + toastBox.height).toBeLessThan(buttonBox.y);
