@@ -71,11 +71,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
+    paddingHorizontal: 4,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceRaised,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
-  label: { maxWidth: '45%', paddingLeft: 18, paddingRight: 12 },
+  label: { maxWidth: '45%', paddingLeft: 14, paddingRight: 8 },
   item: {
     flexGrow: 1,
     flexShrink: 1,

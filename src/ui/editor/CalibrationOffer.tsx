@@ -57,7 +57,13 @@ function OfferBanner({ route }: { route: OutputRoute }) {
 
   return (
     <ActionBar>
-      <Text variant="caption" weight="medium" style={styles.message}>
+      <Text
+        variant="caption"
+        weight="medium"
+        numberOfLines={2}
+        adjustsFontSizeToFit
+        style={styles.message}
+      >
         {MESSAGE_BY_ROUTE[route]}
       </Text>
       <Touchable onPress={() => runAction(openCalibration)} style={styles.action}>
@@ -77,6 +83,6 @@ function OfferBanner({ route }: { route: OutputRoute }) {
 }
 
 const styles = StyleSheet.create({
-  message: { flex: 1, paddingLeft: 18 },
+  message: { flex: 1, paddingLeft: 14 },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingLeft: 8 },
 });

@@ -1,6 +1,6 @@
 import Headphones from 'lucide-react-native/icons/headphones';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { listClips } from '../../domain/document';
 import { Text } from '../components/Text';
 import { useTheme } from '../theme/useTheme';
@@ -17,6 +17,7 @@ export function EmptyProjectHint() {
 
 function RecordHint() {
   const { colors } = useTheme();
+  const isTextLarge = useWindowDimensions().fontScale > 1;
   const selectedBar = useEditorState((state) => state.selectedBar);
   const [height, setHeight] = useState(0);
   useToastInset(height);
@@ -27,7 +28,7 @@ function RecordHint() {
         {`Tap Record to start at bar ${selectedBar + 1}`}
       </Text>
       <View style={styles.advice}>
-        <Headphones size={16} color={colors.textMuted} />
+        {!isTextLarge && <Headphones size={16} color={colors.textMuted} />}
         <Text variant="caption" color="textMuted" isCentered style={styles.adviceText}>
           Headphones keep the click out of your take
         </Text>
@@ -38,13 +39,6 @@ function RecordHint() {
 
 const styles = StyleSheet.create({
   hint: { alignItems: 'center', gap: 4, paddingTop: 8, paddingBottom: 16, paddingHorizontal: 20 },
-  // With large text, the icon moves above the sentence.
-  advice: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: 6,
-  },
+  advice: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   adviceText: { flexShrink: 1, fontSize: 14 },
 });

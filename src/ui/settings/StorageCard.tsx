@@ -15,6 +15,11 @@ import { useEngine } from '../hooks/useEngine';
 import { showToast } from '../toast/showToast';
 import { StorageMeter } from './StorageMeter';
 
+function describeDeletion({ unusedByteCount, unusedFileCount }: StorageUsage): string {
+  const consequence = unusedFileCount === 1 ? 'The recording leaves' : 'The recordings leave';
+  return `This frees ${formatByteSize(unusedByteCount)}. ${consequence} the Takes list for good.`;
+}
+
 export function StorageCard() {
   const engine = useEngine();
   const [usage, setUsage] = useState<StorageUsage | 'loading' | 'failed'>('loading');
@@ -53,7 +58,7 @@ export function StorageCard() {
       {isConfirming && (
         <ConfirmDialog
           title={`Delete ${formatCount(usage.unusedFileCount, 'unused take')}?`}
-          message={`This frees ${formatByteSize(usage.unusedByteCount)} and can't be undone. Your clips stay as they are.`}
+          message={describeDeletion(usage)}
           confirmLabel="Delete"
           isDestructive
           onConfirm={() => deleteAudio(usage.unusedByteCount)}

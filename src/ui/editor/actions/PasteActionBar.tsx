@@ -40,4 +40,4 @@ export function PasteActionBar({ copiedClip }: { copiedClip: Clip }) {
   );
 }
 
-const styles = StyleSheet.create({ description: { width: '64%', paddingLeft: 18 } });
+const styles = StyleSheet.create({ description: { width: '64%', paddingLeft: 14 } });
