@@ -1,16 +1,16 @@
 import type { Page } from '@playwright/test';
-import { waitForPlayheadBar } from '../../support/recording';
+import { openNewProject } from '../../support/steps';
 import { dragTouch, getCenterPoint, moveTouches } from '../../support/touch';
 import { captureAtText, captureScene, test } from '../support/capture';
 import { EDGE_CASE_SONG, KITCHEN_CHORUS, LARGE_SONG, LONG_NAME } from '../support/songs';
 import {
   launchWithSongs,
-  openNewProject,
   openSong,
   selectMenuItem,
   tapButton,
   tapLabel,
   tapText,
+  waitForMiddleOfBar,
 } from '../support/steps';
 
 async function submitBpm(page: Page, text: string): Promise<void> {
@@ -53,7 +53,7 @@ test('action bars', async ({ page }) => {
   await tapLabel(page, 'Loop');
   await tapLabel(page, /^Take 3, Guitar/);
   await tapButton(page, 'Play');
-  await waitForPlayheadBar(page, 4);
+  await waitForMiddleOfBar(page, 4);
   await captureScene(page, 'editor-arranging');
   await tapButton(page, 'Stop');
   await tapButton(page, 'Gain');

@@ -1,9 +1,10 @@
 import { importFile } from '../../support/importFile';
+import { openNewProject } from '../../support/steps';
 import { captureAtText, captureScene, test } from '../support/capture';
 import { exhaustStorage, setFileStoreDelay } from '../support/conditions';
 import { encodeSamples, synthesizeBars } from '../support/instruments';
 import { EDGE_CASE_SONG, KITCHEN_CHORUS, LONG_NAME } from '../support/songs';
-import { openNewProject, openSong, selectMenuItem, tapButton, tapText } from '../support/steps';
+import { openSong, selectMenuItem, tapButton, tapText } from '../support/steps';
 
 test('import', async ({ page }) => {
   await openNewProject(page);

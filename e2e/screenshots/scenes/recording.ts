@@ -1,4 +1,5 @@
 import { recordTake, waitForPlayheadBar } from '../../support/recording';
+import { openNewProject } from '../../support/steps';
 import { captureAtText, captureScene, test } from '../support/capture';
 import {
   exhaustStorage,
@@ -10,7 +11,13 @@ import {
 } from '../support/conditions';
 import { synthesizeBars } from '../support/instruments';
 import { KITCHEN_CHORUS } from '../support/songs';
-import { openNewProject, openSong, selectMenuItem, tapButton, tapLabel } from '../support/steps';
+import {
+  openSong,
+  selectMenuItem,
+  tapButton,
+  tapLabel,
+  waitForMiddleOfBar,
+} from '../support/steps';
 
 test('microphone permission', async ({ page, context }) => {
   await context.clearPermissions();
@@ -44,7 +51,7 @@ test('recording a layer', async ({ page }) => {
   await setMicrophoneSignal(page, synthesizeBars('vocal', 96, 2));
   await tapButton(page, 'Vocal, bar 2');
   await tapButton(page, 'Record');
-  await waitForPlayheadBar(page, 4);
+  await waitForMiddleOfBar(page, 4);
   await captureScene(page, 'record-layer');
   await setFileStoreDelay(page, 500);
   await tapButton(page, 'Stop recording');

@@ -58,8 +58,12 @@ test('calibration that receives the clicks', async ({ page }) => {
   await setLoopbackDelay(page, 400);
   await tapButton(page, 'Measure again');
   await captureAtText(page, 'calibration-out-of-range', 'too long');
+});
+
+test('calibration with a drifting delay', async ({ page }) => {
+  await openCalibration(page, '/?microphone=loopback');
   await setLoopbackDelay(page, 20, 10);
-  await tapButton(page, 'Measure again');
+  await tapButton(page, 'Start');
   await captureAtText(page, 'calibration-inconsistent', "didn't agree");
 });
 

@@ -13,18 +13,34 @@ interface Phrase {
   getEnvelope(progress: number): number;
 }
 
-// prettier-ignore
 const PHRASES = {
   bass: {
-    notes: [[2, 110, 0.7], [2, 110, 0.55], [2, 87, 0.66], [2, 98, 0.5]],
+    notes: [
+      [2, 110, 0.7],
+      [2, 110, 0.55],
+      [2, 87, 0.66],
+      [2, 98, 0.5],
+    ],
     getEnvelope: (progress) => Math.exp(-3 * progress),
   },
   guitar: {
-    notes: [[1, 220, 0.7], [0.5, 262, 0.4], [1, 330, 0.58], [0.5, 262, 0.32], [1, 196, 0.5]],
+    notes: [
+      [1, 220, 0.7],
+      [0.5, 262, 0.4],
+      [1, 330, 0.58],
+      [0.5, 262, 0.32],
+      [1, 196, 0.5],
+    ],
     getEnvelope: (progress) => Math.exp(-1.8 * progress) * (0.9 + 0.1 * Math.cos(40 * progress)),
   },
   vocal: {
-    notes: [[1.5, 330, 0.3], [2.5, 440, 0.72], [1, 392, 0.16], [2, 349, 0.46], [1, 330, 0.03]],
+    notes: [
+      [1.5, 330, 0.3],
+      [2.5, 440, 0.72],
+      [1, 392, 0.16],
+      [2, 349, 0.46],
+      [1, 330, 0.03],
+    ],
     getEnvelope: (progress) =>
       (0.04 + Math.sin(Math.PI * progress ** 0.7) ** 2) * (0.86 + 0.1 * Math.cos(30 * progress)),
   },

@@ -32,7 +32,7 @@ export const KITCHEN_CHORUS: Song = {
   bpm: 96,
   barCount: 16,
   notes:
-    'Capo 2 · Am F C G\nSteam on the window, spoon on a glass\nHumming the hours, watching them pass\nLeave the light on, I am nearly there',
+    'Capo 2 · Am F C G\nSteam on the window\nSpoon on a glass\nHumming the hours\nWatching them pass',
   takes: [
     { instrument: 'drums', barCount: 2 },
     { instrument: 'bass', barCount: 4 },

@@ -43,7 +43,6 @@ export async function openSong(page: Page, song: Song): Promise<void> {
   await tapButton(page, 'Skip calibration');
 }
 
-export async function openNewProject(page: Page): Promise<void> {
-  await page.goto('/');
-  await tapButton(page, 'New project');
+export function waitForMiddleOfBar(page: Page, barNumber: number): Promise<void> {
+  return page.getByLabel(new RegExp(`^Position: bar ${barNumber}, beat [23]`)).waitFor();
 }
