@@ -5,6 +5,7 @@ const BABEL_PACKAGES = [
   'expo',
   'react-native/',
   'react-native-awesome-slider',
+  'react-native-gesture-handler/lib/commonjs/specs',
   'react-native-gesture-handler/src',
 ];
 
