@@ -28,9 +28,10 @@ export function constrainSelection(selection: Selection, document: ProjectDocume
   const { armedTrackId, selectedBar, selectedItem } = selection;
   const armedTrack = document.tracks.find(({ id }) => id === armedTrackId);
   const isClipRemoved = selectedItem?.kind === 'clip' && !(selectedItem.clipId in document.clips);
+  const isLoopRemoved = selectedItem?.kind === 'loopRange' && !document.project.loopEnabled;
   return {
     armedTrackId: (armedTrack ?? document.tracks.at(-1))?.id ?? null,
     selectedBar: Math.min(selectedBar, document.project.barCount - 1),
-    selectedItem: isClipRemoved ? null : selectedItem,
+    selectedItem: isClipRemoved || isLoopRemoved ? null : selectedItem,
   };
 }

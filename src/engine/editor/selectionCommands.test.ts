@@ -3,7 +3,7 @@ import { openTestEditor } from '../../../test/engine/editorHarness';
 import { deleteClip } from '../../domain/edits/clipEdits';
 import { setBarCount } from '../../domain/edits/projectEdits';
 import { deleteTrack } from '../../domain/edits/trackEdits';
-import { armTrack, selectBar, selectCell, selectClip } from './selectionCommands';
+import { armTrack, selectBar, selectCell, selectClip, selectLoopRange } from './selectionCommands';
 
 it('opens with the first bar of the first track selected', async () => {
   const { getState } = await openTestEditor();
@@ -34,6 +34,15 @@ it('deselects a clip that is deleted', async () => {
   selectClip(editor, 'clip-1', 0.5);
 
   editor.applyEdit((draft) => deleteClip(draft, 'clip-1'));
+
+  expect(getState().selectedItem).toBeNull();
+});
+
+it('deselects the loop range when the loop is turned off', async () => {
+  const { editor, getState } = await openTestEditor(buildDocument({ loopEnabled: true }));
+  selectLoopRange(editor);
+
+  editor.applyEdit((draft) => (draft.project.loopEnabled = false));
 
   expect(getState().selectedItem).toBeNull();
 });
