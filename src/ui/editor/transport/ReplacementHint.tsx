@@ -9,9 +9,11 @@ import { useEditorState, useTransportState } from '../useEditorSession';
 /** Sits on the transport's top edge, above Record, where a name has the whole width. */
 export function ReplacementHint() {
   const styles = useStyles();
-  const isPlaying = useTransportState((state) => state.status === 'playing');
+  const nextBar = useTransportState((state) =>
+    state.status === 'playing' ? Math.ceil(state.playheadBar) : null,
+  );
   const clipName = useEditorState((state) => {
-    const clip = findClipToReplace(state, isPlaying);
+    const clip = findClipToReplace(state, nextBar);
     return clip && getClipName(state.document, clip);
   });
   if (clipName === undefined) return null;
