@@ -1,7 +1,8 @@
 import { buildDocument } from '../../test/builders';
 import { openTestSession } from '../../test/engine/engineHarness';
 import { getLoopRange } from '../domain/document';
-import { seekOnRuler, setLoopEnd, setLoopStart } from './rulerCommands';
+import { selectBar } from './editor/selectionCommands';
+import { loopBars, seekOnRuler, setLoopEnd, setLoopStart } from './rulerCommands';
 
 function openLoopedSession(loopEnabled = true) {
   return openTestSession(
@@ -19,6 +20,27 @@ it.each([
   await seekOnRuler(session, barIndex);
 
   expect(session.editor.store.getState()).toMatchObject({ selectedBar: barIndex, selectedItem });
+});
+
+it('selects a newly looped range', async () => {
+  const { editor } = await openLoopedSession(false);
+
+  loopBars(editor, { startBar: 4, endBar: 6 });
+
+  expect(editor.store.getState().selectedItem).toEqual({ kind: 'loopRange' });
+});
+
+it.each([
+  [0, 4],
+  [5, 5],
+  [6, 4],
+])('changes selectedBar %i to %i for a loop from 4 to 6', async (selectedBar, expectedBar) => {
+  const { editor } = await openLoopedSession(false);
+  selectBar(editor, selectedBar);
+
+  loopBars(editor, { startBar: 4, endBar: 6 });
+
+  expect(editor.store.getState().selectedBar).toBe(expectedBar);
 });
 
 it('moves the loop end behind a later start', async () => {

@@ -1,6 +1,7 @@
 import { setLoopRange } from '../domain/edits/projectEdits';
+import type { BarRange } from '../domain/types';
 import type { Editor } from './editor/editor';
-import { selectLoopRange } from './editor/selectionCommands';
+import { selectBar, selectLoopRange } from './editor/selectionCommands';
 import type { EditorSession } from './editorSession';
 
 /** Inside an active loop it also selects the loop range, which shows the bar actions. */
@@ -12,15 +13,23 @@ export function seekOnRuler({ editor, transport }: EditorSession, barIndex: numb
   return pendingSeek;
 }
 
+/** Also selects `range` and moves the selected bar into it, so Record starts where Play does. */
+export function loopBars(editor: Editor, range: BarRange): void {
+  editor.applyEdit((draft) => setLoopRange(draft, range));
+  const { document, selectedBar } = editor.store.getState();
+  const { loopStartBar, loopEndBar } = document.project;
+  if (selectedBar < loopStartBar || selectedBar >= loopEndBar) selectBar(editor, loopStartBar);
+  selectLoopRange(editor);
+}
+
 /** Turns the loop on, and moves its end if that does not lie after `startBar`. */
 export function setLoopStart(editor: Editor, startBar: number): void {
-  editor.applyEdit((draft) => setLoopRange(draft, { startBar, endBar: draft.project.loopEndBar }));
+  const { loopEndBar } = editor.store.getState().document.project;
+  loopBars(editor, { startBar, endBar: loopEndBar });
 }
 
 /** Turns the loop on, and moves its start if that does not lie before `endBar`. */
 export function setLoopEnd(editor: Editor, endBar: number): void {
-  editor.applyEdit((draft) => {
-    const startBar = Math.min(draft.project.loopStartBar, endBar - 1);
-    setLoopRange(draft, { startBar, endBar });
-  });
+  const { loopStartBar } = editor.store.getState().document.project;
+  loopBars(editor, { startBar: Math.min(loopStartBar, endBar - 1), endBar });
 }

@@ -1,5 +1,5 @@
-import { setLoopRange } from '../../../../domain/edits/projectEdits';
 import type { BarRange } from '../../../../domain/types';
+import { loopBars } from '../../../../engine/rulerCommands';
 import { useEditorSession } from '../../useEditorSession';
 import {
   findEdgeAtBar,
@@ -35,6 +35,6 @@ export function useLoopDrag(loop: BarRange | null, layout: GridLayout): Snapping
         ? moveRangeEdge(loop, loopEdge, delta.bar, projectBars)
         : getRangeBetween(bar, bar + delta.bar, barCount);
     },
-    onCommit: (range) => editor.applyEdit((draft) => setLoopRange(draft, range)),
+    onCommit: (range) => loopBars(editor, range),
   });
 }
