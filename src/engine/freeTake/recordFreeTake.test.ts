@@ -1,6 +1,7 @@
-import { openTestSession } from '../../../test/engine/engineHarness';
+import { openTestSession, startTestEngine } from '../../../test/engine/engineHarness';
 import { matchFailure } from '../../../test/matchFailure';
 import { findPeak } from '../../../test/signals/signalMath';
+import { loadDocument } from '../../storage/documentRepository';
 import { listProjectNames } from '../../storage/projectRepository';
 import { recordFreeTake } from './recordFreeTake';
 
@@ -83,6 +84,24 @@ describe('when the take cannot start', () => {
 
   it('deletes the project', async () => {
     const { engine } = await recordWithFullStorage();
+
+    expect(listProjectNames(engine.database)).toEqual([]);
+  });
+});
+
+describe('at the launch after the process ended during the take', () => {
+  it('turns the metronome on again', async () => {
+    const { services } = await startFreeTake(1);
+
+    const { engine } = await startTestEngine(services);
+
+    expect(loadDocument(engine.database, 'project-1').project.metronomeOn).toBe(true);
+  });
+
+  it('deletes the project of a discarded take', async () => {
+    const { services } = await startFreeTake(0.1);
+
+    const { engine } = await startTestEngine(services);
 
     expect(listProjectNames(engine.database)).toEqual([]);
   });

@@ -1,8 +1,9 @@
 import { listClips } from '../../domain/document';
 import type { Clip, ProjectDocument } from '../../domain/types';
+import { listPendingTakes } from '../../storage/pendingTakeRepository';
 import type { EngineContext } from '../context';
 import { createDeferred } from '../deferred';
-import type { Editor } from '../editor/editor';
+import { openEditor, type Editor } from '../editor/editor';
 import type { EditorSession } from '../editorSession';
 import { deleteProject } from '../projects/deleteProject';
 import type { StopEvent } from '../transport/transportState';
@@ -76,4 +77,16 @@ export async function recordFreeTake(
   const clip = hasAudio ? await waitForFreeTakeClip(editor) : null;
   setMetronomeOn(editor, true);
   return { clip, isProjectDeleted: false };
+}
+
+/** Does what `recordFreeTake` left undone when the process ended. Call after the take's recovery. */
+export async function cleanUpFreeTake(context: EngineContext, projectId: string): Promise<void> {
+  const editor = openEditor(context, projectId);
+  const { project, audioFiles } = editor.store.getState().document;
+  const hasPendingTake = listPendingTakes(context.database).some(
+    (take) => take.projectId === projectId,
+  );
+  const hasAudio = hasPendingTake || Object.keys(audioFiles).length > 0;
+  if (hasAudio || project.notes !== '') setMetronomeOn(editor, true);
+  else await deleteProject(context, projectId);
 }

@@ -17,6 +17,7 @@ import { listPendingTakes } from '../../storage/pendingTakeRepository';
 import { computePeaks } from '../computePeaks';
 import type { EngineContext } from '../context';
 import { openEditor } from '../editor/editor';
+import { cleanUpFreeTake } from '../freeTake/recordFreeTake';
 import { createProgressReporter } from '../longTask';
 import {
   createTakeAudioFile,
@@ -87,6 +88,9 @@ export async function recoverPendingTakes(context: EngineContext): Promise<TakeR
     try {
       const recovery = await recoverTake(context, pendingTake);
       if (recovery) recoveries.push(recovery);
+      if (pendingTake.recordedBpm === null) {
+        await cleanUpFreeTake(context, pendingTake.projectId).catch(context.reportError);
+      }
     } catch {
       recoveries.push({ status: 'failed' });
     }
