@@ -19,6 +19,14 @@ describe('parseName', () => {
     expect(() => parseName(' \n')).toThrow(matchFailure({ code: 'nameEmpty' }));
   });
 
+  it('rejects a name of zero-width characters', () => {
+    expect(() => parseName('\u200B \u2060')).toThrow(matchFailure({ code: 'nameEmpty' }));
+  });
+
+  it('keeps the zero-width joiner of an emoji', () => {
+    expect(parseName('👩\u200D🎤')).toBe('👩\u200D🎤');
+  });
+
   it('rejects a name of 61 characters', () => {
     expect(() => parseName('a'.repeat(61))).toThrow(matchFailure({ code: 'nameTooLong' }));
   });

@@ -2,11 +2,14 @@ import { AppError } from './errors';
 import { MAX_NAME_LENGTH } from './limits';
 import type { AudioFile } from './types';
 
+/** A name with visible characters keeps these, because emoji and some scripts need them. */
+const INVISIBLE_TEXT_PATTERN = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
+
 /** Returns a project or track name on one line, without surrounding white space. */
 export function parseName(text: string): string {
   const name = text.normalize('NFC').replace(/\s+/g, ' ').trim();
   const codePointCount = [...name].length;
-  if (codePointCount === 0) {
+  if (INVISIBLE_TEXT_PATTERN.test(name)) {
     throw new AppError({ code: 'nameEmpty' }, 'name must not be empty');
   }
   if (codePointCount > MAX_NAME_LENGTH) {
