@@ -2,6 +2,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii } from '../../../theme/metrics';
+import { lightTheme } from '../../../theme/theme';
 import { useTheme } from '../../../theme/useTheme';
 import { useEditorState, useTransportState } from '../../useEditorSession';
 import { isLiveClipVisible } from '../clips/LiveClip';
@@ -10,7 +11,7 @@ import { findClipAtPoint, type GridScale } from '../geometry/dragTargets';
 import { getBlockStyle } from '../geometry/rangeStyles';
 import { getBarsPerCell } from '../geometry/zoom';
 
-/** Marks where the next take starts. Over a clip it is a badge as wide as the bar. */
+/** Marks where the next take starts. Over a clip it is a line along the bar's bottom edge. */
 export function SelectedCell({ scale, clips }: { scale: GridScale; clips: ClipBounds[] }) {
   const { colors } = useTheme();
   const styles = useStyles();
@@ -32,13 +33,8 @@ export function SelectedCell({ scale, clips }: { scale: GridScale; clips: ClipBo
       testID="selected-cell"
       style={[blockStyle, isCovered ? styles.coveredCell : styles.emptyCell]}
     >
-      {isCovered ? (
-        <View style={styles.badge}>
-          {hasIcon && <Mic size={12} strokeWidth={2.5} color={colors.onRecord} />}
-        </View>
-      ) : (
-        hasIcon && <Mic size={20} color={colors.record} />
-      )}
+      {isCovered && <View style={styles.line} />}
+      {!isCovered && hasIcon && <Mic size={20} color={colors.record} />}
     </View>
   );
 }
@@ -53,14 +49,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   coveredCell: { justifyContent: 'flex-end', pointerEvents: 'none' },
-  badge: {
-    height: 20,
-    alignItems: 'center',
-    justifyContent: 'center',
-    margin: -2,
-    borderWidth: 2,
-    borderRadius: radii.clip,
-    borderColor: colors.background,
-    backgroundColor: colors.record,
+  line: {
+    height: 3,
+    marginBottom: 2,
+    marginHorizontal: '12%',
+    borderRadius: radii.pill,
+    // Track colors are pale in both themes, and the dark theme's red would blend into them.
+    backgroundColor: lightTheme.colors.record,
   },
 }));
