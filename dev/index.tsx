@@ -26,6 +26,16 @@ document.addEventListener('touchend', (event) => {
   if (event.cancelable && event.timeStamp - touchStartMs >= LONG_PRESS_MS) event.preventDefault();
 });
 
+// Gesture Handler pans by a wheel event's scroll distance, which is opposite to the movement of the
+// fingers. It also takes a horizontal scroll, whose `wheelDeltaY` is 0, for a mouse and ignores it.
+function convertScrollToPan(event: WheelEvent) {
+  const { deltaX, deltaY } = event;
+  if (!(event.target as Element).closest('[data-testid="grid"]')) return;
+  Object.defineProperties(event, { deltaX: { value: -deltaX }, deltaY: { value: -deltaY } });
+  if (deltaY === 0) Object.defineProperty(event, 'wheelDeltaY', { value: 1 });
+}
+document.addEventListener('wheel', convertScrollToPan, { capture: true });
+
 const services = createPreviewServices();
 
 function Preview() {

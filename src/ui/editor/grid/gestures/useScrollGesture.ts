@@ -26,6 +26,7 @@ export function useScrollGesture(axis: 'x' | 'y', layout: GridLayout): PanGestur
 
   const pan = Gesture.Pan()
     .maxPointers(1)
+    .enableTrackpadTwoFingerGesture(true)
     .onBegin(() => {
       hasStoppedFling.set(isBeforeDeadline(flingDeadlineMs));
       flingDeadlineMs.set(0);
