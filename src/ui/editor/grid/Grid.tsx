@@ -18,10 +18,16 @@ import { useGridView } from './viewport/useGridView';
 import { useViewportValues, ViewportProvider } from './viewport/useViewport';
 import { zoomViewport } from './viewport/zoomViewport';
 
+/** The grid's share of the window until it is measured. It limits the rows of the first render. */
+const ESTIMATED_HEIGHT_FRACTION = 2 / 3;
+
 /** The ruler, the track headers and the lanes. It fills its parent. */
 export const Grid = memo(function Grid() {
   const windowSize = useSafeAreaFrame();
-  const [size, setSize] = useState<Size>(windowSize);
+  const [size, setSize] = useState<Size>({
+    width: windowSize.width,
+    height: windowSize.height * ESTIMATED_HEIGHT_FRACTION,
+  });
   const [isCollapsed, setIsCollapsed] = useState(false);
   const trackCount = useEditorState((state) => state.document.tracks.length);
   // A take grows the project as far as it needs to.

@@ -12,8 +12,8 @@ import { ClipWaveform } from './ClipWaveform';
 import { Hatching } from './Hatching';
 
 /** Hexadecimal alpha bytes, appended to a color. */
-const AUDIBLE_ALPHA = { fill: 'FF', waveform: 'DD' };
-const SILENCED_ALPHA = { fill: '4D', waveform: '8C' };
+const SILENCED_FILL_ALPHA = '4D';
+const WAVEFORM_ALPHA = 'DD';
 
 interface ClipBodyProps {
   clip: Clip;
@@ -39,8 +39,8 @@ export function ClipBody({
   const audioFile = useEditorState((state) => state.document.audioFiles[clip.audioFileId]);
   const isMissing = useEditorState((state) => state.missingAudioFileIds.has(clip.audioFileId));
   const { borderRadius, marginHorizontal } = getBlockShape(scale.barWidth);
-  const alpha = isAudible ? AUDIBLE_ALPHA : SILENCED_ALPHA;
-  const backgroundColor = isMissing ? colors.surfaceRaised : trackColors[colorIndex] + alpha.fill;
+  const trackColor = trackColors[colorIndex] + (isAudible ? '' : SILENCED_FILL_ALPHA);
+  const backgroundColor = isMissing ? colors.surfaceRaised : trackColor;
   const drawnRange = shiftRange(mountedRange, -clip.startBar);
   // The waveform is inset from the clip's edges as far as they are from the bar lines.
   const waveformBarWidth = scale.barWidth - (4 * marginHorizontal) / clip.lengthBars;
@@ -50,13 +50,15 @@ export function ClipBody({
       {isMissing ? (
         <Hatching drawnRange={drawnRange} lengthBars={clip.lengthBars} scale={scale} />
       ) : (
-        <View style={[styles.waveform, { marginHorizontal }]}>
+        <View
+          style={[styles.waveform, !isAudible && styles.silencedWaveform, { marginHorizontal }]}
+        >
           <ClipWaveform
             peaks={editor.getPeaks(clip.audioFileId)}
             clip={clip}
             drawnRange={drawnRange}
             scale={{ ...scale, barWidth: waveformBarWidth }}
-            color={colors.onTrack + alpha.waveform}
+            color={colors.onTrack + WAVEFORM_ALPHA}
           />
         </View>
       )}
@@ -75,4 +77,6 @@ export function ClipBody({
 const styles = StyleSheet.create({
   body: { flex: 1, overflow: 'hidden' },
   waveform: { flex: 1 },
+  // Not another color, with which mute and solo would draw every waveform again.
+  silencedWaveform: { opacity: 0.63 },
 });

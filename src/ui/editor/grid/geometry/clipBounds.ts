@@ -1,5 +1,5 @@
 import { getClipRange } from '../../../../domain/clip';
-import { isClipInRange } from '../../../../domain/document';
+import { isClipInRange, listClips } from '../../../../domain/document';
 import type { BarRange, Clip, ProjectDocument, Track } from '../../../../domain/types';
 import type { MountedRegion } from './mountedRegion';
 
@@ -19,13 +19,14 @@ export function getClipBounds(clip: Clip, tracks: Track[]): ClipBounds {
 
 /** Sorted by `startBar`. */
 export function listMountedClipBounds(
-  { tracks, clips }: Pick<ProjectDocument, 'tracks' | 'clips'>,
+  document: ProjectDocument,
   region: MountedRegion,
 ): ClipBounds[] {
+  const { tracks } = document;
   const mountedTracks = tracks.slice(region.startTrackIndex, region.endTrackIndex);
   const trackIds = new Set(mountedTracks.map((track) => track.id));
-  return Object.values(clips)
-    .filter((clip) => trackIds.has(clip.trackId) && isClipInRange(clip, region))
+  return listClips(document)
+    .filter((clip) => isClipInRange(clip, region) && trackIds.has(clip.trackId))
     .sort((first, second) => first.startBar - second.startBar)
     .map((clip) => getClipBounds(clip, tracks));
 }

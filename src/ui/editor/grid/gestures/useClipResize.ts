@@ -1,10 +1,10 @@
-import { useMemo } from 'react';
 import { getResizeLimits, resizeClip } from '../../../../domain/edits/trimEdits';
 import type { BarRange } from '../../../../domain/types';
-import { useEditorSession, useEditorState } from '../../useEditorSession';
+import { useEditorSession } from '../../useEditorSession';
 import { getClipBounds, type ClipBounds } from '../geometry/clipBounds';
 import { findHandleAtPoint, moveRangeEdge, type RangeEdge } from '../geometry/dragTargets';
 import type { GridLayout } from '../geometry/gridLayout';
+import { useDerivedEditorState } from '../useDerivedEditorState';
 import { useSnappingDrag, type SnappingDrag } from './useSnappingDrag';
 
 interface Handle {
@@ -16,17 +16,17 @@ interface Handle {
 /** Drags an edge handle of the selected clip. Each snap is previewed, so it is drawn and heard. */
 export function useClipResize(clipId: string | null, layout: GridLayout): SnappingDrag<ClipBounds> {
   const { editor } = useEditorSession();
-  const document = useEditorState((state) => state.document);
   const { rowHeight } = layout;
 
-  const selection = useMemo(() => {
-    if (clipId === null) return null;
+  const selection = useDerivedEditorState(({ document }) => {
+    // The selector runs with the previous `clipId` directly after the clip's deletion.
+    if (clipId === null || !(clipId in document.clips)) return null;
     const clip = document.clips[clipId];
     return {
       bounds: getClipBounds(clip, document.tracks),
       limits: getResizeLimits(document, clip),
     };
-  }, [clipId, document]);
+  });
 
   return useSnappingDrag<Handle, ClipBounds>({
     layout,

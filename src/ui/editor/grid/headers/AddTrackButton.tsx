@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { addArmedTrack } from '../../../../engine/editor/trackCommands';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -9,7 +10,7 @@ import { useTheme } from '../../../theme/useTheme';
 import { useEditorSession, useEditorState } from '../../useEditorSession';
 import { ADD_TRACK_ROW_HEIGHT } from '../geometry/gridLayout';
 
-export function AddTrackButton() {
+export const AddTrackButton = memo(function AddTrackButton() {
   const { colors } = useTheme();
   const styles = useStyles();
   const { editor } = useEditorSession();
@@ -26,7 +27,7 @@ export function AddTrackButton() {
       <Text weight="semibold">Track</Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {

@@ -1,17 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { setTrackVolume } from '../../../../domain/edits/trackEdits';
-import { MAX_GAIN } from '../../../../domain/limits';
 import type { Track } from '../../../../domain/types';
-import { Slider } from '../../../components/Slider';
-import { runAction } from '../../../messages/runAction';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { trackColors } from '../../../theme/theme';
-import { useEditorSession } from '../../useEditorSession';
 import { useHaptics } from '../../useHaptics';
 import type { TrackOverlay } from './TrackOverlays';
 import { TrackTitle } from './TrackTitle';
 import { ArmButton, FlagButton } from './TrackToggles';
+import { VolumeSlider } from './VolumeSlider';
 
 interface TrackHeaderProps {
   track: Track;
@@ -29,20 +24,11 @@ export const TrackHeader = memo(function TrackHeader({
   onOpenOverlay,
 }: TrackHeaderProps) {
   const styles = useStyles();
-  const { editor } = useEditorSession();
   const playHapticEffect = useHaptics();
 
   function openMenu() {
     playHapticEffect('lift');
     onOpenOverlay({ kind: 'menu', track });
-  }
-
-  function previewVolume(volume: number) {
-    editor.previewEdit((draft) => setTrackVolume(draft, track.id, volume));
-  }
-
-  function commitVolume(volume: number) {
-    runAction(() => editor.applyEdit((draft) => setTrackVolume(draft, track.id, volume)));
   }
 
   return (
@@ -54,14 +40,11 @@ export const TrackHeader = memo(function TrackHeader({
         {!isCollapsed && <FlagButton track={track} flag="solo" />}
       </View>
       {!isCollapsed && (
-        <Slider
-          label={`${track.name} volume`}
-          value={track.volume}
-          maximumValue={MAX_GAIN}
-          trackColor={trackColors[track.colorIndex]}
-          onValueChange={previewVolume}
-          onValueCommit={commitVolume}
-          style={styles.slider}
+        <VolumeSlider
+          trackId={track.id}
+          trackName={track.name}
+          colorIndex={track.colorIndex}
+          volume={track.volume}
         />
       )}
     </View>
@@ -77,5 +60,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   toggles: { flexDirection: 'row', alignSelf: 'center' },
-  slider: { marginTop: -6, marginBottom: -4, marginHorizontal: 10 },
 }));

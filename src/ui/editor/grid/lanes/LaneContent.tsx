@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import type { BarRange } from '../../../../domain/types';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
@@ -8,6 +7,7 @@ import { ClipSelection } from '../clips/ClipSelection';
 import { LiveClip } from '../clips/LiveClip';
 import { listMountedClipBounds, type ClipBounds } from '../geometry/clipBounds';
 import { getRangeStyle } from '../geometry/rangeStyles';
+import { useDerivedEditorState } from '../useDerivedEditorState';
 import type { GridView } from '../viewport/useGridView';
 import { Cells } from './Cells';
 import { SelectedCell } from './SelectedCell';
@@ -26,9 +26,8 @@ export function LaneContent({ view, loop, selectedClipId, dropTarget }: LaneCont
   const styles = useStyles();
   const tracks = useEditorState((state) => state.document.tracks);
   const clips = useEditorState((state) => (state.previewDocument ?? state.document).clips);
-  const mountedClips = useMemo(
-    () => listMountedClipBounds({ tracks, clips }, region),
-    [tracks, clips, region],
+  const mountedClips = useDerivedEditorState((state) =>
+    listMountedClipBounds(state.previewDocument ?? state.document, region),
   );
   const selectedClip = mountedClips.find(({ clipId }) => clipId === selectedClipId);
   // A drag or a resize past the end shows the bars that it will add.

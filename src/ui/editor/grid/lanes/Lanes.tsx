@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { BarRange } from '../../../../domain/types';
@@ -9,6 +8,7 @@ import { listMountedClipBounds } from '../geometry/clipBounds';
 import { LANE_INSET } from '../geometry/gridLayout';
 import { useLaneGestures } from '../gestures/useLaneGestures';
 import { usePressGuard } from '../gestures/usePressGuard';
+import { useDerivedEditorState } from '../useDerivedEditorState';
 import { ScrolledBars } from '../viewport/ScrolledBars';
 import type { GridView } from '../viewport/useGridView';
 import { LaneContent } from './LaneContent';
@@ -18,14 +18,11 @@ export function Lanes({ view, loop }: { view: GridView; loop: BarRange | null })
   const { layout, region } = view;
   const { editor } = useEditorSession();
   const guardPress = usePressGuard();
-  const tracks = useEditorState((state) => state.document.tracks);
-  const clips = useEditorState((state) => state.document.clips);
   const selectedClipId = useEditorState(({ selectedItem }) =>
     selectedItem?.kind === 'clip' ? selectedItem.clipId : null,
   );
-  const mountedClips = useMemo(
-    () => listMountedClipBounds({ tracks, clips }, region),
-    [tracks, clips, region],
+  const mountedClips = useDerivedEditorState(({ document }) =>
+    listMountedClipBounds(document, region),
   );
   const { gesture, clipDrag } = useLaneGestures(mountedClips, selectedClipId, layout);
 

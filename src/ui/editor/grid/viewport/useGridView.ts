@@ -17,8 +17,13 @@ export interface GridView {
 export function useGridView(layout: GridLayout): GridView {
   const { scrollX, scrollY, barWidth, isPinching } = useViewport();
   const initialZoom = { scrollX: 0, barWidth: getDefaultBarWidth(layout) };
+  // Track headers are slow to mount, so those below the viewport wait for the second render.
+  const initialRegion = {
+    ...computeMountedRegion(initialZoom, 0, layout),
+    endTrackIndex: Math.ceil(layout.viewportHeight / layout.rowHeight),
+  };
 
-  const region = useWorkletState(computeMountedRegion(initialZoom, 0, layout), () => {
+  const region = useWorkletState(initialRegion, () => {
     'worklet';
     const zoom = { scrollX: scrollX.get(), barWidth: barWidth.get() };
     return computeMountedRegion(zoom, scrollY.get(), layout);
