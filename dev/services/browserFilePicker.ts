@@ -17,6 +17,15 @@ function showFileDialog(accept: string): Promise<File | null> {
 }
 
 export function createBrowserFilePicker(fileStore: FileStore, createId: CreateId): FilePicker {
+  /** In blocks, because a phone copies the file off the JavaScript thread. */
+  async function copyFile(file: File, path: FilePath): Promise<void> {
+    let byteOffset = 0;
+    for await (const bytes of file.stream()) {
+      await fileStore.writeRange(path, byteOffset, bytes);
+      byteOffset += bytes.length;
+    }
+  }
+
   function createPickedFile(file: File): PickedFile {
     return {
       name: file.name,
@@ -24,7 +33,7 @@ export function createBrowserFilePicker(fileStore: FileStore, createId: CreateId
       async withLocalCopy(readCopy) {
         const path: FilePath = `cache/${createId()}`;
         try {
-          await fileStore.writeRange(path, 0, new Uint8Array(await file.arrayBuffer()));
+          await copyFile(file, path);
           return await readCopy(path);
         } finally {
           await fileStore.deleteFile(path);

@@ -1,5 +1,8 @@
 import type { FilePath, FileStore } from '../../src/services/fileStore';
 
+/** Copying a large file at once would block input, which a phone's share sheet does not. */
+const BLOCK_BYTE_COUNT = 1_000_000;
+
 export async function downloadFile(
   fileStore: FileStore,
   path: FilePath,
@@ -7,10 +10,14 @@ export async function downloadFile(
 ): Promise<void> {
   const byteCount = await fileStore.getByteCount(path);
   if (byteCount === null) throw new Error(`No file exists at path ${path}`);
-  const bytes = await fileStore.readRange(path, 0, byteCount);
+  const blocks: Blob[] = [];
+  for (let byteOffset = 0; byteOffset < byteCount; byteOffset += BLOCK_BYTE_COUNT) {
+    const bytes = await fileStore.readRange(path, byteOffset, BLOCK_BYTE_COUNT);
+    blocks.push(new Blob([bytes.slice()]));
+  }
 
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob(blocks, { type: mimeType }));
   link.download = path.slice(path.lastIndexOf('/') + 1);
   link.click();
   URL.revokeObjectURL(link.href);

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { expose } from 'comlink';
+import { expose, transfer } from 'comlink';
 
 import type { FileStore } from '../../src/services/fileStore';
 import { createOpfsFileStore } from './opfsFileStore';
@@ -15,7 +15,10 @@ function serializeCalls<Arguments extends unknown[], Result>(
 }
 
 expose({
-  readRange: serializeCalls(fileStore.readRange),
+  readRange: serializeCalls(async (path, byteOffset, byteCount) => {
+    const bytes = await fileStore.readRange(path, byteOffset, byteCount);
+    return transfer(bytes, [bytes.buffer]);
+  }),
   writeRange: serializeCalls(fileStore.writeRange),
   getByteCount: serializeCalls(fileStore.getByteCount),
   listFiles: serializeCalls(fileStore.listFiles),
