@@ -2,8 +2,8 @@ import { AppError } from './errors';
 import { MAX_NAME_LENGTH } from './limits';
 import type { AudioFile } from './types';
 
-/** A name with visible characters keeps these, because emoji and some scripts need them. */
-const INVISIBLE_TEXT_PATTERN = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
+/** White space and zero-width characters. A visible name keeps the latter, as emoji need them. */
+const INVISIBLE_TEXT_PATTERN = /^[\uFE00-\uFE0F\s\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u206F]*$/;
 
 /** Returns a project or track name on one line, without surrounding white space. */
 export function parseName(text: string): string {
