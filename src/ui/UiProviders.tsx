@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { DoubleTapGuardHost } from './components/DoubleTapGuardHost';
 import { createPaperTheme } from './theme/createPaperTheme';
 import { createThemedStyles } from './theme/createThemedStyles';
 import { useAppFonts } from './theme/useAppFonts';
@@ -22,7 +23,9 @@ export function UiProviders({ children }: PropsWithChildren) {
     <GestureHandlerRootView style={styles.root} onLayout={() => SplashScreen.hide()}>
       <StatusBar style="auto" />
       <PaperThemeProvider theme={paperTheme}>
-        <ToastHost>{children}</ToastHost>
+        <DoubleTapGuardHost>
+          <ToastHost>{children}</ToastHost>
+        </DoubleTapGuardHost>
       </PaperThemeProvider>
     </GestureHandlerRootView>
   );

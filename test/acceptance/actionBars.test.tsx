@@ -132,6 +132,14 @@ describe('the bar actions', () => {
 
     expect(listClipLabels()).toEqual(expectedPositions.map((text) => `Take 1, Track ${text}`));
   });
+
+  it('close after Delete', async () => {
+    await selectFirstBar();
+
+    await pressControl('Delete');
+
+    expect(screen.queryByText('Insert empty')).toBeNull();
+  });
 });
 
 it('moves the position to bar 1 on Return to start', async () => {

@@ -7,6 +7,7 @@ import { useToastInset } from '../toast/useToastInset';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { ActionItem } from './types';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 const BAR_HEIGHT = 60;
 const BOTTOM_MARGIN = 10;
@@ -25,10 +26,11 @@ interface ActionBarProps {
 export function ActionBar({ label, children, items = [], style }: ActionBarProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const guardProps = useDoubleTapGuard();
   useToastInset(ACTION_BAR_INSET);
 
   return (
-    <View role="toolbar" style={[styles.bar, style]}>
+    <View {...guardProps} role="toolbar" style={[styles.bar, style]}>
       {label !== undefined && (
         <Text weight="semibold" numberOfLines={1} style={styles.label}>
           {label}

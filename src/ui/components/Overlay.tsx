@@ -4,6 +4,7 @@ import { Portal } from 'react-native-paper';
 import { useBackPress } from '../hooks/useBackPress';
 import { useToastCover } from '../toast/useToastCover';
 import { AddOverlayCountContext } from './OverlayHost';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useInitialKeyboardOverlap } from './useInitialKeyboardOverlap';
 
 interface OverlayProps extends PropsWithChildren {
@@ -17,6 +18,7 @@ interface OverlayProps extends PropsWithChildren {
 export function Overlay({ label, isClosing, onDismiss, children }: OverlayProps) {
   const addOverlayCount = useContext(AddOverlayCountContext);
   const marginBottom = useInitialKeyboardOverlap();
+  const guardProps = useDoubleTapGuard(isClosing);
 
   // Blurs an input behind the overlay before the portal mounts one that has `autoFocus`.
   useLayoutEffect(() => Keyboard.dismiss(), []);
@@ -34,6 +36,7 @@ export function Overlay({ label, isClosing, onDismiss, children }: OverlayProps)
       {/* An edge-to-edge Android window is not resized by the keyboard, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
+          {...guardProps}
           collapsable={false}
           role="dialog"
           aria-modal

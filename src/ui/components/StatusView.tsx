@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/useTheme';
 import { Text } from './Text';
 import type { IconComponent } from './types';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 const toneColors = {
   neutral: { icon: 'textMuted', tile: 'surfaceRaised' },
@@ -33,6 +34,7 @@ export function StatusView({
   children,
 }: StatusViewProps) {
   const { colors } = useTheme();
+  const guardProps = useDoubleTapGuard();
   return (
     <View style={styles.container}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -50,7 +52,9 @@ export function StatusView({
         </Text>
         {children}
       </ScrollView>
-      <View style={styles.actions}>{actions}</View>
+      <View {...guardProps} style={styles.actions}>
+        {actions}
+      </View>
     </View>
   );
 }

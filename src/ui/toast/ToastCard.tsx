@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useDoubleTapGuard } from '../components/useDoubleTapGuard';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radii } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
@@ -13,9 +14,10 @@ import { hideToast, type ToastOptions } from './showToast';
 export function ToastCard({ message, advice, actions = [], isPersistent, isError }: ToastOptions) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const guardProps = useDoubleTapGuard(message);
 
   return (
-    <View style={styles.card}>
+    <View {...guardProps} style={styles.card}>
       <View style={[styles.content, isPersistent && styles.wrappingContent]}>
         <View accessible role="alert" style={styles.message}>
           {isError && <CircleAlert size={20} color={colors.record} style={styles.icon} />}

@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { getLoopRange } from '../../../domain/document';
 import { deleteBars, duplicateBars, insertEmptyBars } from '../../../domain/edits/barEdits';
 import type { BarRange, CreateId, ProjectDocument } from '../../../domain/types';
+import { clearSelectedItem } from '../../../engine/editor/selectionCommands';
 import { ActionBar } from '../../components/ActionBar';
 import { formatBarRange } from '../../format/formatBarRange';
 import { formatCount } from '../../format/formatCount';
@@ -29,6 +30,12 @@ export function BarRangeActionBar() {
     });
   }
 
+  function deleteSelectedBars() {
+    applyBarEdit(deleteBars, `Deleted ${rangeLabel.toLowerCase()}`);
+    // The range now holds the following bars, which the user did not select.
+    clearSelectedItem(editor);
+  }
+
   const items = [
     {
       icon: ArrowRightToLine,
@@ -44,7 +51,7 @@ export function BarRangeActionBar() {
       icon: Trash,
       label: 'Delete',
       isDestructive: true,
-      onPress: () => applyBarEdit(deleteBars, `Deleted ${rangeLabel.toLowerCase()}`),
+      onPress: deleteSelectedBars,
     },
   ];
 

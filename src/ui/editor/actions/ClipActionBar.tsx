@@ -26,6 +26,13 @@ export function ClipActionBar({ clipId, tapBarPosition }: ClipActionBarProps) {
   const [activeTool, setActiveTool] = useState<'trim' | 'gain' | null>(null);
   const closeTool = () => setActiveTool(null);
 
+  // Not a `key`: Duplicate selects its copy, and a remounted bar would block a quick second tap.
+  const [previousClipId, setPreviousClipId] = useState(clipId);
+  if (clipId !== previousClipId) {
+    setPreviousClipId(clipId);
+    closeTool();
+  }
+
   function splitSelectedClip() {
     editor.applyEdit((draft) =>
       splitClip(draft, clipId, draft.clips[clipId].startBar + tapBarPosition, editor.createId),

@@ -12,7 +12,7 @@ export function SelectionActionBar() {
   if (selectedItem?.kind === 'loopRange') return <BarRangeActionBar />;
   if (selectedItem?.kind === 'clip') {
     const { clipId, tapBarPosition } = selectedItem;
-    return <ClipActionBar key={clipId} clipId={clipId} tapBarPosition={tapBarPosition} />;
+    return <ClipActionBar clipId={clipId} tapBarPosition={tapBarPosition} />;
   }
   return copiedClip && <PasteActionBar copiedClip={copiedClip} />;
 }

@@ -1,6 +1,8 @@
+import { View } from 'react-native';
 import type { ExportResult } from '../../../engine/export/exportProject';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { useDoubleTapGuard } from '../../components/useDoubleTapGuard';
 import type { ExportState } from './useExport';
 
 interface ExportActionsProps {
@@ -12,7 +14,12 @@ interface ExportActionsProps {
   onShare: (result: ExportResult) => void;
 }
 
-export function ExportActions({
+export function ExportActions(props: ExportActionsProps) {
+  const guardProps = useDoubleTapGuard(props.state.status);
+  return <View {...guardProps}>{renderButtons(props)}</View>;
+}
+
+function renderButtons({
   state,
   canExport,
   onStart,

@@ -10,6 +10,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useToastInset } from '../../toast/useToastInset';
 import { useEditorSession, useEditorState, useTransportState } from '../useEditorSession';
 import { PositionDisplay } from './PositionDisplay';
+import { RecordBlocker } from './RecordBlocker';
 import { RECORD_BUTTON_SIZE, RecordButton } from './RecordButton';
 import { RecordStatus } from './RecordStatus';
 import { ReplacementHint } from './ReplacementHint';
@@ -60,11 +61,14 @@ export function TransportBar({ onBeforeStart }: { onBeforeStart: () => void }) {
         />
       </View>
       {!isTakeActive && <ReplacementHint />}
-      <RecordButton
-        isRecording={isTakeActive}
-        isSaving={status === 'savingTake'}
-        onPress={() => runAction(isTakeActive ? transport.stopTransport : startRecording)}
-      />
+      <View>
+        <RecordButton
+          isRecording={isTakeActive}
+          isSaving={status === 'savingTake'}
+          onPress={() => runAction(isTakeActive ? transport.stopTransport : startRecording)}
+        />
+        <RecordBlocker />
+      </View>
       <View style={styles.displays}>
         <RecordStatus />
         <PositionDisplay />
