@@ -1,12 +1,10 @@
-/** Name prefixes of the packages that ship Flow, TypeScript or worklets. */
+/** Name prefixes of the packages whose JavaScript needs Babel. TypeScript always gets it. */
 const BABEL_PACKAGES = [
   '@expo',
   '@react-native/',
   'expo',
   'react-native/',
   'react-native-awesome-slider',
-  'react-native-gesture-handler/lib/commonjs/specs',
-  'react-native-gesture-handler/src',
 ];
 
 /** Name prefixes of the packages that only ship ES modules or JSX. Babel is too slow for them. */
@@ -55,7 +53,7 @@ function createPhoneProject(platform) {
       ...createBabelTransform(platform),
     },
     transformIgnorePatterns: [
-      `/node_modules/(?!${[...BABEL_PACKAGES, ...ES_MODULE_PACKAGES].join('|')})`,
+      `/node_modules/(?!${[...BABEL_PACKAGES, ...ES_MODULE_PACKAGES].join('|')}).*\\.js$`,
     ],
     sandboxInjectedGlobals,
   };
