@@ -5,7 +5,6 @@ import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 import { finishTransition, renderUi } from '../../../test/ui/renderUi';
 import { AppError } from '../../domain/errors';
 import { runAction } from '../messages/runAction';
-import { showToast } from '../toast/showToast';
 import { ActionSheet } from './ActionSheet';
 import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -225,35 +224,6 @@ describe('Switch', () => {
     fireEvent.press(screen.getByRole('switch', { name: 'Count-in', checked: true }));
 
     expect(onValueChange).toHaveBeenCalledWith(false);
-  });
-});
-
-describe('showToast', () => {
-  beforeEach(() => renderUi(null));
-
-  it('runs a pressed action', () => {
-    const onPress = jest.fn();
-    act(() => showToast({ message: 'Replaced Take 7', actions: [{ label: 'Undo', onPress }] }));
-
-    pressButton('Undo');
-
-    expect(onPress).toHaveBeenCalledTimes(1);
-  });
-
-  it('removes the toast after its timeout', () => {
-    act(() => showToast({ message: 'Saved' }));
-
-    act(() => jest.advanceTimersByTime(10_000));
-
-    expect(screen.queryByText('Saved')).toBeNull();
-  });
-
-  it('keeps a persistent toast past the timeout', () => {
-    act(() => showToast({ message: 'Saved', isPersistent: true }));
-
-    act(() => jest.advanceTimersByTime(10_000));
-
-    expect(screen.getByText('Saved')).toBeOnTheScreen();
   });
 });
 

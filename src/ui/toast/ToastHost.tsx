@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { TRANSITION_MS } from '../theme/metrics';
-import { getLatestToast, type ToastOptions } from './showToast';
+import { getToastStack, type ToastOptions } from './showToast';
 import { ToastCard } from './ToastCard';
 import { CoverToastContext } from './useToastCover';
 import { AddToastInsetContext } from './useToastInset';
@@ -17,17 +17,17 @@ export function ToastHost({ children }: PropsWithChildren) {
     0,
   );
   /** One entry per open overlay. */
-  const [covers, setCovers] = useState<{ toast: ToastOptions | null }[]>([]);
+  const [covers, setCovers] = useState<{ toasts: readonly ToastOptions[] }[]>([]);
 
   const coverToast = useCallback(() => {
-    const cover = { toast: getLatestToast() };
+    const cover = { toasts: getToastStack() };
     setCovers((current) => [...current, cover]);
     return () => setCovers((current) => current.filter((other) => other !== cover));
   }, []);
 
   // The library keeps a hidden toast mounted, where a screen reader could still press its actions.
   function renderCard({ isVisible, props: toast }: ToastConfigParams<ToastOptions>) {
-    const isCovered = !toast.isAlwaysOnTop && covers.some((cover) => cover.toast === toast);
+    const isCovered = !toast.isAlwaysOnTop && covers.some(({ toasts }) => toasts.includes(toast));
     return isVisible && !isCovered ? <ToastCard {...toast} /> : null;
   }
 

@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { TRANSITION_MS } from '../theme/metrics';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 6000;
@@ -10,7 +11,7 @@ export interface ToastOptions {
   advice?: string;
   /** Pressing an action also hides the toast. */
   actions?: { label: string; onPress: () => void }[];
-  /** Stays until it is dismissed, replaced or hidden by `hideToast`. */
+  /** Has no timeout. With a `tag`, it also returns after a toast that was shown over it. */
   isPersistent?: boolean;
   isError?: boolean;
   /** Stays visible over a sheet, a dialog or a menu that opens after it. */
@@ -19,31 +20,55 @@ export interface ToastOptions {
   tag?: string;
 }
 
-/** The library shows one toast for the whole app, and does not tell which. */
-let latestToast: ToastOptions | null = null;
+/** The library shows one toast for the whole app: the last of these. */
+let toastStack: readonly ToastOptions[] = [];
 
-export function getLatestToast(): ToastOptions | null {
-  return latestToast;
+export function getToastStack(): readonly ToastOptions[] {
+  return toastStack;
 }
 
-/** Replaces the current toast, if any. */
-export function showToast(options: ToastOptions): void {
-  const { message, advice, actions = [], isPersistent = false, isError = false } = options;
-  latestToast = options;
+function displayToast(toast: ToastOptions): void {
+  const { message, advice, actions = [], isPersistent = false, isError = false } = toast;
   Toast.show({
-    props: options,
+    props: toast,
     autoHide: !isPersistent,
     visibilityTime: isError || actions.length > 0 ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    onHide: () => removeToast(toast),
   });
   AccessibilityInfo.announceForAccessibility(advice ? `${message}. ${advice}` : message);
 }
 
-export function hideToast(): void {
+function removeToast(toast: ToastOptions | undefined): void {
+  const isDisplayed = toast !== undefined && toast === toastStack.at(-1);
+  toastStack = toastStack.filter((other) => other !== toast);
+  if (!isDisplayed) return;
   Toast.hide();
+
+  const nextToast = toastStack.at(-1);
+  if (!nextToast) return;
+  // After a swipe, the library animates a toast in only if it has rendered the hidden state.
+  setTimeout(() => {
+    if (nextToast === toastStack.at(-1)) displayToast(nextToast);
+  }, TRANSITION_MS);
+}
+
+/** Replaces the current toast, if any. */
+export function showToast(options: ToastOptions): void {
+  const waitingToasts = toastStack.filter(
+    ({ isPersistent, tag }) => isPersistent && tag !== undefined && tag !== options.tag,
+  );
+  toastStack = [...waitingToasts, options];
+  displayToast(options);
+}
+
+export function hideToast(): void {
+  removeToast(toastStack.at(-1));
+}
+
+export function hideTransientToast(): void {
+  removeToast(toastStack.find((toast) => !toast.isPersistent));
 }
 
 export function hideTaggedToast(tag: string): void {
-  if (latestToast?.tag !== tag) return;
-  latestToast = null;
-  hideToast();
+  removeToast(toastStack.find((toast) => toast.tag === tag));
 }

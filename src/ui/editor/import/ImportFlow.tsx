@@ -5,7 +5,7 @@ import { ProgressDialog } from '../../components/ProgressDialog';
 import { useOverlay } from '../../components/useOverlay';
 import { useEngine } from '../../hooks/useEngine';
 import { useTask } from '../../hooks/useTask';
-import { hideToast } from '../../toast/showToast';
+import { hideTransientToast } from '../../toast/showToast';
 import { useEditorSession } from '../useEditorSession';
 import { showBarLimitToast, showImportErrorToast } from './importToasts';
 
@@ -22,7 +22,7 @@ export function ImportFlow({ onClose }: { onClose: () => void }) {
     const file = await engine.services.filePicker.pickFile('audio');
     if (!file) return;
     // The error of an earlier import would appear to be about this file.
-    hideToast();
+    hideTransientToast();
     setFileName(file.name);
     const result = await importAudio(engine, editor, file, control);
     if (result.isCutAtBarLimit) showBarLimitToast(editor, result);

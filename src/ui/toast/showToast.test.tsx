@@ -1,0 +1,62 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderUi } from '../../../test/ui/renderUi';
+import { hideTaggedToast, showToast } from './showToast';
+
+jest.useFakeTimers();
+
+beforeEach(() => renderUi(null));
+
+it('runs a pressed action', () => {
+  const onPress = jest.fn();
+  act(() => showToast({ message: 'Replaced Take 7', actions: [{ label: 'Undo', onPress }] }));
+
+  fireEvent.press(screen.getByText('Undo'));
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it('removes the toast after its timeout', () => {
+  act(() => showToast({ message: 'Saved' }));
+
+  act(() => jest.advanceTimersByTime(10_000));
+
+  expect(screen.queryByText('Saved')).toBeNull();
+});
+
+it('keeps a persistent toast past the timeout', () => {
+  act(() => showToast({ message: 'Saved', isPersistent: true }));
+
+  act(() => jest.advanceTimersByTime(10_000));
+
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+describe('a tagged persistent toast', () => {
+  beforeEach(() => act(() => showToast({ message: 'Replaced', isPersistent: true, tag: 'edit' })));
+
+  it('returns after a toast that was shown over it', () => {
+    act(() => showToast({ message: 'Saved' }));
+
+    act(() => jest.advanceTimersByTime(10_000));
+
+    expect(screen.getByText('Replaced')).toBeOnTheScreen();
+  });
+
+  it('does not return when its tag was hidden meanwhile', () => {
+    act(() => showToast({ message: 'Saved' }));
+    act(() => hideTaggedToast('edit'));
+
+    act(() => jest.advanceTimersByTime(10_000));
+
+    expect(screen.queryByText('Replaced')).toBeNull();
+  });
+
+  it('does not return after Dismiss', () => {
+    fireEvent.press(screen.getByLabelText('Dismiss'));
+    act(() => showToast({ message: 'Saved' }));
+
+    act(() => jest.advanceTimersByTime(10_000));
+
+    expect(screen.queryByText('Replaced')).toBeNull();
+  });
+});
