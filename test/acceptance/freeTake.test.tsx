@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { AppError } from '../../src/domain/errors';
 import { synthesizeDrumPattern } from '../signals/drumPattern';
 import { findPeak } from '../signals/signalMath';
-import { advanceAudioTime, finishTask, launchApp, pressControl, typeText } from '../ui/appHarness';
+import {
+  advanceAudioTime,
+  finishTask,
+  launchApp,
+  pressControl,
+  pressMenuItem,
+  typeText,
+} from '../ui/appHarness';
 import { dragMarker, performAccessibilityAction } from '../ui/gestures';
 
 /** Two bars of 2.4 s, after a short silence. */
@@ -143,6 +150,25 @@ it('keeps the take as it is on Skip', async () => {
 
   expect(screen.getByLabelText('BPM')).toHaveDisplayValue('120');
   expect(screen.getByLabelText('Take 1, Track 1, bar 1')).toBeOnTheScreen();
+});
+
+it('offers a new layer after the tempo sheet', async () => {
+  await recordFreeTake(1);
+  await pressControl('Skip');
+
+  await pressControl('New layer');
+
+  expect(screen.getByLabelText('Arm Track 2')).toBeChecked();
+});
+
+it('opens the tempo sheet again from Find tempo', async () => {
+  const services = await recordFreeTake(1);
+  await pressControl('Skip');
+
+  await pressMenuItem('Find tempo');
+  await finishTask(services);
+
+  expect(screen.getByText('No steady pulse found')).toBeOnTheScreen();
 });
 
 it.each(['Stop recording', 'Back'])(

@@ -47,6 +47,11 @@ function findFreeTakeClip(document: ProjectDocument): Clip | undefined {
   });
 }
 
+/** A take without a tempo can set the project's only while no other clip depends on it. */
+export function findSoleFreeTakeClip(document: ProjectDocument): Clip | undefined {
+  return listClips(document).length === 1 ? findFreeTakeClip(document) : undefined;
+}
+
 /** After a failed save, the clip appears only when the user's retry succeeds. */
 function waitForFreeTakeClip({ store }: Editor): Promise<Clip> {
   const { promise, resolve } = createDeferred<Clip>();

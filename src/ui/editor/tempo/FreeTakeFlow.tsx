@@ -2,12 +2,14 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { Clip } from '../../../domain/types';
 import { recordFreeTake } from '../../../engine/freeTake/recordFreeTake';
 import { useEngine } from '../../hooks/useEngine';
+import { getClipName } from '../../messages/describeEdit';
 import { runAction } from '../../messages/runAction';
 import { useRootNavigation } from '../../navigation/routes';
+import { showNewLayerToast } from '../toasts/showTakeToast';
 import { useEditorSession } from '../useEditorSession';
 import { TempoSheet } from './TempoSheet';
 
-/** Records as soon as it mounts, and then asks for the tempo of the take. */
+/** Records as soon as it mounts, asks for the tempo of the take, and offers a new layer. */
 export function FreeTakeFlow() {
   const engine = useEngine();
   const session = useEditorSession();
@@ -23,5 +25,15 @@ export function FreeTakeFlow() {
   });
   useEffect(() => runAction(() => recordTake()), []);
 
-  return clip && <TempoSheet clip={clip} onClose={() => setClip(null)} />;
+  function finishFlow(clipId: string) {
+    setClip(null);
+    const { document } = session.editor.store.getState();
+    // Undo can remove the clip while the sheet closes.
+    if (!(clipId in document.clips)) return;
+    const finalClip = document.clips[clipId];
+    const message = `${getClipName(document, finalClip)} saved`;
+    showNewLayerToast(session.editor, finalClip, { message });
+  }
+
+  return clip && <TempoSheet clip={clip} onClose={() => finishFlow(clip.id)} />;
 }

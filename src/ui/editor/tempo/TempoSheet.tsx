@@ -52,7 +52,7 @@ export function TempoSheet({ clip, onClose }: { clip: Clip; onClose: () => void 
     <Sheet
       {...getHeading(analysis, tempo, document.project)}
       overlay={overlay}
-      // The sheet cannot be opened again, so a stray tap must not close it.
+      // A stray tap must not discard a corrected tempo or downbeat.
       canCloseFromBackdrop={false}
       isContentPanningEnabled={false}
       footer={

@@ -1,4 +1,5 @@
 import type { Placement } from '../../../domain/edits/placement';
+import type { Clip } from '../../../domain/types';
 import type { Editor } from '../../../engine/editor/editor';
 import { isLatestPlacement } from '../../../engine/editor/isLatestPlacement';
 import { armNewLayer } from '../../../engine/editor/trackCommands';
@@ -6,11 +7,20 @@ import type { TakeResult } from '../../../engine/recording/take';
 import { describeSavedTake } from '../../messages/describeEdit';
 import { joinSentences } from '../../messages/describeStop';
 import { runAction } from '../../messages/runAction';
-import { hideTaggedToast, showToast } from '../../toast/showToast';
+import { hideTaggedToast, showToast, type ToastOptions } from '../../toast/showToast';
 import { showEditToast } from '../showEditToast';
 import { showReplacementToast } from './showReplacementToast';
 
 const RETRY_TOAST_TAG = 'retryTake';
+
+export function showNewLayerToast(
+  editor: Editor,
+  clip: Clip,
+  options: Pick<ToastOptions, 'message' | 'isPersistent'>,
+): void {
+  const actions = [{ label: 'New layer', onPress: () => armNewLayer(editor, clip) }];
+  showEditToast(editor, { ...options, actions, canUndo: false });
+}
 
 function showSavedTakeToast(editor: Editor, placement: Placement, details: string[]): void {
   const { document } = editor.store.getState();
@@ -24,8 +34,7 @@ function showSavedTakeToast(editor: Editor, placement: Placement, details: strin
     // The tempo sheet follows, and a persistent toast would cover its controls.
     if (details.length > 0) showToast({ message, isAlwaysOnTop: true });
   } else if (replacedClips.length === 0) {
-    const actions = [{ label: 'New layer', onPress: () => armNewLayer(editor, clip) }];
-    showEditToast(editor, { ...options, actions, canUndo: false });
+    showNewLayerToast(editor, clip, options);
   } else if (isLatestPlacement(editor, placement)) {
     showReplacementToast(editor, placement, options);
   } else {

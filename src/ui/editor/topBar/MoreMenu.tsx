@@ -1,22 +1,26 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import FileMusic from 'lucide-react-native/icons/file-music';
+import Gauge from 'lucide-react-native/icons/gauge';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
+import { findSoleFreeTakeClip } from '../../../engine/freeTake/recordFreeTake';
 import { Menu } from '../../components/Menu';
 import { runAction } from '../../messages/runAction';
 import { ExportSheet } from '../export/ExportSheet';
 import { ImportFlow } from '../import/ImportFlow';
 import { ProjectSettingsSheet } from '../projectSettings/ProjectSettingsSheet';
 import { TakesSheet } from '../takes/TakesSheet';
+import { TempoSheet } from '../tempo/TempoSheet';
 import { useEditorSession, useEditorState } from '../useEditorSession';
 
-type OverlayName = 'export' | 'import' | 'takes' | 'settings';
+type OverlayName = 'export' | 'import' | 'takes' | 'settings' | 'tempo';
 
 export function MoreMenu({ onOpenNotes }: { onOpenNotes: () => void }) {
   const { transport } = useEditorSession();
   const isTakeActive = useEditorState((state) => state.isTakeActive);
+  const freeTakeClip = useEditorState((state) => findSoleFreeTakeClip(state.document));
   const [overlayName, setOverlayName] = useState<OverlayName | null>(null);
   const closeOverlay = () => setOverlayName(null);
 
@@ -29,6 +33,8 @@ export function MoreMenu({ onOpenNotes }: { onOpenNotes: () => void }) {
   function getOverlayItemProps(name: OverlayName) {
     return { onPress: () => openOverlay(name), isDisabled: isTakeActive };
   }
+
+  const tempoItem = { icon: Gauge, label: 'Find tempo', ...getOverlayItemProps('tempo') };
 
   return (
     <>
@@ -44,12 +50,16 @@ export function MoreMenu({ onOpenNotes }: { onOpenNotes: () => void }) {
             label: 'Project settings',
             ...getOverlayItemProps('settings'),
           },
+          ...(freeTakeClip ? [tempoItem] : []),
         ]}
       />
       {overlayName === 'export' && <ExportSheet onClose={closeOverlay} />}
       {overlayName === 'import' && <ImportFlow onClose={closeOverlay} />}
       {overlayName === 'takes' && <TakesSheet onClose={closeOverlay} />}
       {overlayName === 'settings' && <ProjectSettingsSheet onClose={closeOverlay} />}
+      {overlayName === 'tempo' && freeTakeClip && (
+        <TempoSheet clip={freeTakeClip} onClose={closeOverlay} />
+      )}
     </>
   );
 }
