@@ -103,8 +103,8 @@ describe('Acceptance check 5: Move a clip', () => {
     const drag = await startDrag('clip-drag', [0.2, 0.5]);
     await drag.moveTo([4.2, 0.5]);
 
-    // After a delay of 250 ms, one second at 480 points per second covers 8 bars.
-    await advanceFrames(1250);
+    // The delay and the ramp cost 300 ms. One second at 480 points per second covers 8 bars.
+    await advanceFrames(1300);
     await drag.releaseTouch();
 
     expect(screen.getByLabelText('Take 1, Track 1, bars 13 to 14')).toBeOnTheScreen();

@@ -17,6 +17,7 @@ export function useClipDrag(clips: ClipBounds[], layout: GridLayout): SnappingDr
   return useSnappingDrag<ClipBounds, ClipBounds>({
     layout,
     reachableBars: { startBar: 0, endBar: MAX_BAR_COUNT },
+    edgeScrollDelayMs: 200,
     canMoveVertically: true,
     findSource: (point) => {
       'worklet';

@@ -6,9 +6,6 @@ import { getEdgeScrollVelocity } from '../geometry/scrollPhysics';
 import { useFrameLoop } from '../viewport/useFrameLoop';
 import { useViewport } from '../viewport/useViewport';
 
-/** A drag that is released at the edge sooner than this does not scroll. */
-const SCROLL_DELAY_MS = 250;
-
 /** In points from the viewport's top left corner. */
 export interface DragPointer {
   startX: number;
@@ -21,6 +18,8 @@ interface EdgeScrollOptions {
   layout: GridLayout;
   /** Horizontal scrolling stops where this range ends. */
   reachableBars: BarRange;
+  /** Scrolling starts after this time at an edge, and takes as long again to reach full speed. */
+  delayMs: number;
   pointer: SharedValue<DragPointer>;
   isDragging: SharedValue<boolean>;
   /** A worklet, called after each step. */
@@ -31,6 +30,7 @@ interface EdgeScrollOptions {
 export function useEdgeScroll({
   layout,
   reachableBars,
+  delayMs,
   pointer,
   isDragging,
   onScroll,
@@ -44,10 +44,11 @@ export function useEdgeScroll({
     const velocityX = getEdgeScrollVelocity(startX, x, layout.viewportWidth);
     const velocityY = getEdgeScrollVelocity(startY, y, layout.viewportHeight);
     timeAtEdgeMs.set(velocityX === 0 && velocityY === 0 ? 0 : timeAtEdgeMs.get() + elapsedMs);
-    if (timeAtEdgeMs.get() < SCROLL_DELAY_MS) return;
+    if (timeAtEdgeMs.get() < delayMs) return;
 
-    const nextScrollX = scrollX.get() + (velocityX * elapsedMs) / 1000;
-    const nextScrollY = scrollY.get() + (velocityY * elapsedMs) / 1000;
+    const rampFactor = Math.min(timeAtEdgeMs.get() / delayMs - 1, 1);
+    const nextScrollX = scrollX.get() + (rampFactor * velocityX * elapsedMs) / 1000;
+    const nextScrollY = scrollY.get() + (rampFactor * velocityY * elapsedMs) / 1000;
     const minScrollX = Math.min(scrollX.get(), reachableBars.startBar * barWidth.get());
     const endX = reachableBars.endBar * barWidth.get() + LANE_INSET;
     const maxScrollX = Math.max(scrollX.get(), endX - layout.viewportWidth);

@@ -18,11 +18,14 @@ import { useEdgeScroll } from './useEdgeScroll';
 
 /** A finger that moves less than this is tapping. */
 export const DRAG_MIN_DISTANCE = 8;
+/** The last visible bar line lies in the edge zone, and a finger rests on it before it lifts. */
+const DEFAULT_EDGE_SCROLL_DELAY_MS = 750;
 
 interface SnappingDragOptions<Source, Target> {
   layout: GridLayout;
   /** How far a drag at an edge of the viewport may scroll. */
   reachableBars: BarRange;
+  edgeScrollDelayMs?: number;
   canMoveVertically: boolean;
   /** A worklet. Returns what a touch at `point` would drag, or null to fail the gesture. */
   findSource: (point: GridPoint, barWidth: number) => Source | null;
@@ -111,6 +114,7 @@ export function useSnappingDrag<Source, Target extends object>(
   useEdgeScroll({
     layout,
     reachableBars,
+    delayMs: options.edgeScrollDelayMs ?? DEFAULT_EDGE_SCROLL_DELAY_MS,
     pointer: tracker.pointer,
     isDragging,
     onScroll: updateTarget,
