@@ -81,7 +81,7 @@ describe('Acceptance check 10: Import', () => {
 
     await importFile(services, RIFF_FILE);
 
-    expect(screen.getByText('The clip was cut at bar 256. Replaced Take 1')).toBeOnTheScreen();
+    expect(screen.getByText('The clip was cut at bar 256. Replaced Take 1.')).toBeOnTheScreen();
   });
 
   it('stores nothing after Cancel during decoding', async () => {

@@ -43,7 +43,7 @@ describe('Acceptance check 12: Delete a project', () => {
     await pressRowAction('Riff', 'Delete');
 
     expect(screen.getByText('Delete “Riff”?')).toBeOnTheScreen();
-    expect(screen.getByText(/^Its 2 recordings will be removed/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Its 2 audio files will be removed/)).toBeOnTheScreen();
   });
 
   it('removes it from the list, and its audio files from storage', async () => {

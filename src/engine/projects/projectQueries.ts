@@ -7,6 +7,6 @@ export function loadThumbnail({ database }: EngineContext, projectId: string): T
 }
 
 /** Counts the takes and the imported files, on the grid or not. */
-export function countRecordings({ database }: EngineContext, projectId: string): number {
+export function countAudioFiles({ database }: EngineContext, projectId: string): number {
   return countProjectAudioFiles(database, projectId);
 }

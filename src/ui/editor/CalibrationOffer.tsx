@@ -17,9 +17,9 @@ import { useEditorSession, useEditorState } from './useEditorSession';
 import { useTakeStart } from './useTakeStart';
 
 const MESSAGE_BY_ROUTE: Record<OutputRoute, string> = {
-  speaker: 'Keep layers in time on the speaker',
-  wired: 'Keep layers in time on headphones',
-  bluetooth: 'Keep layers in time on Bluetooth',
+  speaker: 'Layers may sound late on the speaker',
+  wired: 'Layers may sound late on headphones',
+  bluetooth: 'Layers may sound late on Bluetooth',
 };
 
 /** Offers calibration before the first overdub on each unmeasured output route. */

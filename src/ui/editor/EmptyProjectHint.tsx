@@ -10,9 +10,11 @@ import { useEditorState, useTransportState } from './useEditorSession';
 
 export function EmptyProjectHint() {
   const isEmpty = useEditorState((state) => listClips(state.document).length === 0);
+  // Without tracks, the grid shows a message of its own.
+  const hasTracks = useEditorState((state) => state.document.tracks.length > 0);
   const hasActionBar = useHasActionBar();
   const isStopped = useTransportState((state) => state.status === 'stopped');
-  return isEmpty && isStopped && !hasActionBar && <RecordHint />;
+  return isEmpty && hasTracks && isStopped && !hasActionBar && <RecordHint />;
 }
 
 function RecordHint() {

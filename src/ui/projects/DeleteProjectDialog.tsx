@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ProjectSummary } from '../../domain/types';
 import { deleteProject } from '../../engine/projects/deleteProject';
-import { countRecordings } from '../../engine/projects/projectQueries';
+import { countAudioFiles } from '../../engine/projects/projectQueries';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { useEngine } from '../hooks/useEngine';
 
@@ -10,19 +10,19 @@ interface DeleteProjectDialogProps {
   onClose: () => void;
 }
 
-function describeDeletedContent(recordingCount: number): string {
-  if (recordingCount === 0) return 'It';
-  return recordingCount === 1 ? 'Its recording' : `Its ${recordingCount} recordings`;
+function describeDeletedContent(audioFileCount: number): string {
+  if (audioFileCount === 0) return 'It';
+  return audioFileCount === 1 ? 'Its audio file' : `Its ${audioFileCount} audio files`;
 }
 
 export function DeleteProjectDialog({ project, onClose }: DeleteProjectDialogProps) {
   const engine = useEngine();
-  const [recordingCount] = useState(() => countRecordings(engine, project.id));
+  const [audioFileCount] = useState(() => countAudioFiles(engine, project.id));
 
   return (
     <ConfirmDialog
       title={`Delete “${project.name}”?`}
-      message={`${describeDeletedContent(recordingCount)} will be removed from this phone. This can't be undone.`}
+      message={`${describeDeletedContent(audioFileCount)} will be removed from this phone. This can't be undone.`}
       confirmLabel="Delete"
       isDestructive
       onConfirm={() => deleteProject(engine, project.id)}

@@ -4,6 +4,7 @@ import type { Editor } from '../../../engine/editor/editor';
 import type { ImportResult } from '../../../engine/import/importAudio';
 import { describeReplacement } from '../../messages/describeEdit';
 import { describeError } from '../../messages/describeError';
+import { joinSentences } from '../../messages/describeStop';
 import { showErrorToast } from '../../messages/runAction';
 import { showToast } from '../../toast/showToast';
 import { showReplacementToast } from '../toasts/showReplacementToast';
@@ -14,7 +15,7 @@ export function showBarLimitToast(editor: Editor, { placement }: ImportResult): 
   if (placement.replacedClips.length > 0) {
     sentences.push(describeReplacement(editor.store.getState().document, placement.replacedClips));
   }
-  showReplacementToast(editor, placement, { message: sentences.join('. ') });
+  showReplacementToast(editor, placement, { message: joinSentences(sentences) });
 }
 
 export function showImportErrorToast(error: unknown): void {

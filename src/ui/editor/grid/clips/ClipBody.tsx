@@ -14,6 +14,8 @@ import { Hatching } from './Hatching';
 /** Hexadecimal alpha bytes, appended to a color. */
 const SILENCED_FILL_ALPHA = '4D';
 const WAVEFORM_ALPHA = 'DD';
+/** A narrower clip would truncate "Missing audio". */
+const MIN_LONG_LABEL_WIDTH = 112;
 
 interface ClipBodyProps {
   clip: Clip;
@@ -41,6 +43,8 @@ export function ClipBody({
   const { borderRadius, marginHorizontal } = getBlockShape(scale.barWidth);
   const trackColor = trackColors[colorIndex] + (isAudible ? '' : SILENCED_FILL_ALPHA);
   const backgroundColor = isMissing ? colors.surfaceRaised : trackColor;
+  const isNarrow = clip.lengthBars * scale.barWidth < MIN_LONG_LABEL_WIDTH;
+  const missingLabel = isNarrow ? 'Missing' : 'Missing audio';
   const drawnRange = shiftRange(mountedRange, -clip.startBar);
   // The waveform is inset from the clip's edges as far as they are from the bar lines.
   const waveformBarWidth = scale.barWidth - (4 * marginHorizontal) / clip.lengthBars;
@@ -63,7 +67,7 @@ export function ClipBody({
         </View>
       )}
       <ClipName
-        name={isMissing ? 'Missing audio' : getAudioFileName(audioFile)}
+        name={isMissing ? missingLabel : getAudioFileName(audioFile)}
         color={isAudible && !isMissing ? 'onTrack' : 'text'}
         startBar={clip.startBar}
         lengthBars={clip.lengthBars}
