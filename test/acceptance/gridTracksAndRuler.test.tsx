@@ -2,7 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { buildAudioFile, buildClip, buildDocument, buildTracks } from '../builders';
 import type { FakeServices } from '../fakes/fakeServices';
 import { advanceAudioTime, openProject, pressControl, pressRowAction } from '../ui/appHarness';
-import { advanceFrames, dragOnGrid, performAccessibilityAction } from '../ui/gestures';
+import { advanceFrames, dragOnGrid, performAccessibilityAction, startDrag } from '../ui/gestures';
 import { getPlayheadOffsetBars } from '../ui/gridQueries';
 
 const CLIP_LABEL = 'Take 1, Track 1, bars 1 to 2';
@@ -38,12 +38,22 @@ describe('Acceptance check 7: Loop playback', () => {
     expect(barNumbers).toEqual([3, 4, 4, 3, 3, 4, 4, 3]);
   });
 
+  it('keeps the range when the finger rests on the last visible bar line', async () => {
+    await openEmptyProject();
+    const drag = await startDrag('loop-drag', [2, 0]);
+    await drag.moveTo([4, 0]);
+
+    await advanceFrames(1000);
+    await drag.releaseTouch();
+
+    expect(screen.getByText('Bars 3–4')).toBeOnTheScreen();
+  });
+
   it('moves only the end that is dragged', async () => {
     await openEmptyProject({ loopEnabled: true, loopStartBar: 2, loopEndBar: 4 });
 
     await dragOnGrid('loop-drag', [2.1, 0], [1.1, 0]);
 
-    await pressControl('Ruler, bar 3');
     expect(screen.getByText('Bars 2–4')).toBeOnTheScreen();
   });
 
@@ -53,7 +63,6 @@ describe('Acceptance check 7: Loop playback', () => {
     await performAccessibilityAction('Ruler, bar 2', 'startLoop');
     await performAccessibilityAction('Ruler, bar 3', 'endLoop');
 
-    await pressControl('Ruler, bar 3');
     expect(screen.getByText('Bars 2–3')).toBeOnTheScreen();
   });
 
@@ -142,6 +151,14 @@ describe('Track actions', () => {
     expect(screen.getByLabelText('Arm Track 21')).toBeChecked();
   });
 
+  it.each(['Arm', 'Mute', 'Solo'])('open after a long press on %s', async (verb) => {
+    await openEmptyProject();
+
+    await fireEventAsync(screen.getByLabelText(`${verb} Track 1`), 'longPress');
+
+    expect(screen.getByText('Rename')).toBeOnTheScreen();
+  });
+
   it('renames a track', async () => {
     await openEmptyProject();
     await pressRowAction('Track 2', 'Rename');
@@ -187,6 +204,7 @@ describe('Track actions', () => {
     await pressRowAction('Track 1', 'Delete');
 
     expect(screen.getByText('No tracks')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Tap Record/)).toBeNull();
     expect(screen.getByLabelText('Add track')).toBeEnabled();
   });
 

@@ -36,8 +36,8 @@ export const TrackHeader = memo(function TrackHeader({
       <TrackTitle track={track} isCollapsed={isCollapsed} onOpenMenu={openMenu} />
       <View style={styles.toggles}>
         <ArmButton track={track} onLongPress={openMenu} />
-        {!isCollapsed && <FlagButton track={track} flag="muted" />}
-        {!isCollapsed && <FlagButton track={track} flag="solo" />}
+        {!isCollapsed && <FlagButton track={track} flag="muted" onLongPress={openMenu} />}
+        {!isCollapsed && <FlagButton track={track} flag="solo" onLongPress={openMenu} />}
       </View>
       {!isCollapsed && (
         <VolumeSlider

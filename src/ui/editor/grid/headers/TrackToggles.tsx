@@ -15,7 +15,13 @@ const flagButtons = {
   solo: { verb: 'Solo', caption: 'S', activeColor: 'onAccent' },
 } as const;
 
-export function ArmButton({ track, onLongPress }: { track: Track; onLongPress: () => void }) {
+interface TrackToggleProps {
+  track: Track;
+  /** Not called during a take. */
+  onLongPress: () => void;
+}
+
+export function ArmButton({ track, onLongPress }: TrackToggleProps) {
   const styles = useStyles();
   const guardPress = usePressGuard();
   const { editor } = useEditorSession();
@@ -39,10 +45,15 @@ export function ArmButton({ track, onLongPress }: { track: Track; onLongPress: (
   );
 }
 
-export function FlagButton({ track, flag }: { track: Track; flag: keyof typeof flagButtons }) {
+export function FlagButton({
+  track,
+  flag,
+  onLongPress,
+}: TrackToggleProps & { flag: keyof typeof flagButtons }) {
   const styles = useStyles();
   const guardPress = usePressGuard();
   const { editor } = useEditorSession();
+  const isTakeActive = useEditorState((state) => state.isTakeActive);
   const { verb, caption, activeColor } = flagButtons[flag];
   const isOn = track[flag];
   const toggleFlag = () => runAction(() => toggleTrackFlag(editor, track.id, flag));
@@ -53,6 +64,7 @@ export function FlagButton({ track, flag }: { track: Track; flag: keyof typeof f
       role="switch"
       aria-checked={isOn}
       onPress={() => guardPress(toggleFlag)}
+      onLongPress={isTakeActive ? undefined : onLongPress}
       style={styles.touchArea}
     >
       <View style={[styles.shape, isOn && styles[flag]]}>
