@@ -198,6 +198,14 @@ describe('Project settings', () => {
     expect(await loadSavedProject(services)).toMatchObject(expectedProject);
   });
 
+  it('warns that clips do not follow a new time signature', async () => {
+    await openProjectWithClip();
+
+    await saveWaltzSettings();
+
+    expect(screen.getByText("Clips won't stretch to fit bars of 3/4")).toBeOnTheScreen();
+  });
+
   it('shows every refusal and stays open', async () => {
     await openProjectWithClip();
     await pressMenuItem('Project settings');
@@ -226,6 +234,17 @@ describe('Notes', () => {
     await endTyping(services);
 
     expect(await loadSavedProject(services)).toMatchObject({ notes: LYRICS });
+  });
+
+  it.each([
+    ['', true],
+    [LYRICS, false],
+  ])('with the text %j have autoFocus %s', async (notes, expectedAutoFocus) => {
+    await openProject(buildDocument({ audioFiles: [], notes }));
+
+    await pressMenuItem('Notes');
+
+    expect(screen.getByLabelText('Notes')).toHaveProp('autoFocus', expectedAutoFocus);
   });
 
   it('stay open with their text when they cannot be saved', async () => {

@@ -78,6 +78,7 @@ export function NotesPanel({ isTyping, onFocusChange, onClose }: NotesPanelProps
         label="Notes"
         placeholder="Write lyrics, chords or ideas"
         multiline
+        autoFocus={savedText === ''}
         // Autocorrection would rewrite chord names.
         autoCorrect={false}
         value={text}

@@ -1,11 +1,13 @@
 import { produce } from 'immer';
 import { useState } from 'react';
 import { clampNumber } from '../../../domain/clamp';
+import { listClips } from '../../../domain/document';
 import { renameProject, setBarCount, setBeatsPerBar } from '../../../domain/edits/projectEdits';
 import { MAX_BAR_COUNT } from '../../../domain/limits';
 import { parseName } from '../../../domain/names';
 import { parseDecimal } from '../../../domain/numbers';
 import { describeError } from '../../messages/describeError';
+import { showEditToast } from '../showEditToast';
 import { useEditorSession, useEditorState } from '../useEditorSession';
 
 interface FormValues {
@@ -58,6 +60,11 @@ export function useProjectSettingsForm(onSaved: () => void) {
       setBeatsPerBar(draft, values.beatsPerBar);
       setBarCount(draft, typedBarCount);
     });
+    if (values.beatsPerBar !== project.beatsPerBar && listClips(document).length > 0) {
+      showEditToast(editor, {
+        message: `Clips won't stretch to fit bars of ${values.beatsPerBar}/4`,
+      });
+    }
     onSaved();
   }
 
