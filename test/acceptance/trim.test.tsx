@@ -56,6 +56,15 @@ describe('Acceptance check 6: Trim a clip', () => {
   });
 });
 
+it('stays open on a backdrop tap once a handle has moved', async () => {
+  await openTrimSheet();
+  await dragMarker('trim-start', BEAT_WIDTH);
+
+  await pressControl('Close sheet');
+
+  expect(screen.getByText('Save')).toBeOnTheScreen();
+});
+
 it('shows the audible length in bars and beats, and in seconds', async () => {
   await openTrimSheet();
 

@@ -45,6 +45,7 @@ export function ClipTrimSheet({ overlay, document, clip }: ClipTrimSheetProps) {
     <Sheet
       overlay={overlay}
       title="Trim"
+      isDismissible={!trimDraft.hasChanges}
       isContentPanningEnabled={false}
       trailing={
         <Text color="textMuted" numberOfLines={1} ellipsizeMode="middle">

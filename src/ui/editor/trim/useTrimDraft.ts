@@ -17,7 +17,16 @@ export function useTrimDraft(document: ProjectDocument, clip: Clip) {
     );
   }, []);
 
-  return { trim, range: getAudibleRange(document, clip, trim), lastMovedEdge, moveEdge };
+  const { offsetFrames, endFrames = clip.endFrames } = trim;
+  const hasChanges = offsetFrames !== clip.offsetFrames || endFrames !== clip.endFrames;
+
+  return {
+    trim,
+    hasChanges,
+    range: getAudibleRange(document, clip, trim),
+    lastMovedEdge,
+    moveEdge,
+  };
 }
 
 export type TrimDraft = ReturnType<typeof useTrimDraft>;
