@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import appConfig from '../../app.json';
+import { showToast } from '../../src/ui/toast/showToast';
 import { buildAudioFile, buildClip, buildDocument } from '../builders';
 import {
   advanceAudioTime,
@@ -52,6 +53,16 @@ describe('Latency offset', () => {
     expect(screen.getByText('Pick an offset from -200 to 200 ms')).toBeOnTheScreen();
   });
 
+  it('shows the value in use again at the visit after a refusal', async () => {
+    await openSettings();
+    await submitText('Latency offset', '');
+
+    await pressControl('Projects');
+    await pressControl('Settings');
+
+    expect(getLatencyField()).toHaveDisplayValue('40');
+  });
+
   it('does not carry typed text to another route', async () => {
     const services = await openSettings();
     await typeText('Latency offset', '12');
@@ -83,6 +94,15 @@ describe('Calibrate', () => {
     await pressControl('Start');
     return services;
   }
+
+  it('hides an earlier toast, which would cover Start', async () => {
+    await openSettings();
+    await act(async () => showToast({ message: 'Saved' }));
+
+    await pressControl('Calibrate');
+
+    expect(screen.queryByText('Saved')).toBeNull();
+  });
 
   it('asks to hold headphones against the microphone', async () => {
     const services = await openSettings();

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { clampNumber } from '../../domain/clamp';
 import { Row } from '../components/Row';
 import { Stepper } from '../components/Stepper';
@@ -29,6 +30,11 @@ export function NumberSettingRow(props: NumberSettingRowProps) {
     setPreviousValue(value);
     setDraft(null);
   }
+
+  // Text that was refused during an earlier visit would hide the value in use.
+  useFocusEffect(
+    useCallback(() => setDraft((current) => (current?.errorMessage ? null : current)), []),
+  );
 
   const text = draft?.text ?? String(value);
   const typedValue = parseText(text);

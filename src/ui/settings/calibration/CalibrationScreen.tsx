@@ -8,6 +8,7 @@ import { useTask } from '../../hooks/useTask';
 import { runAction } from '../../messages/runAction';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useMicrophoneAccess } from '../../permission/useMicrophoneAccess';
+import { useToastCover } from '../../toast/useToastCover';
 import { CalibrationFailure } from './CalibrationFailure';
 import { CalibrationInstructions } from './CalibrationInstructions';
 import { runCalibration, type CalibrationOutcome } from './calibrationOutcome';
@@ -19,6 +20,7 @@ export function CalibrationScreen({ navigation }: RootScreenProps<'Calibration'>
   const requestMicrophoneAccess = useMicrophoneAccess();
   const { progress, runTask, cancelTask } = useTask();
   const [outcome, setOutcome] = useState<CalibrationOutcome | null>(null);
+  useToastCover();
 
   function startMeasurement() {
     runAction(async () => {
