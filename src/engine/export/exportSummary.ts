@@ -13,6 +13,8 @@ export interface ExportSummary {
   durationSeconds: number;
   /** False for stems when no audible track has a clip. */
   canExport: boolean;
+  /** True when no exported track has a clip in `range`. */
+  isSilent: boolean;
   wavFileCount: number;
   /** Counts the WAV files, without the archive around them. */
   byteCount: number;
@@ -53,6 +55,7 @@ export function summarizeExport(
     range,
     durationSeconds: countFramesInBars(range, project) / project.sampleRate,
     canExport: options.format !== 'stems' || wavByteCounts.length > 0,
+    isSilent: !exportedTracks.some((track) => usedTrackIds.has(track.id)),
     wavFileCount: wavByteCounts.length,
     byteCount: wavByteCounts.reduce((sum, byteCount) => sum + byteCount, 0),
     audioFiles: [...new Set(clips.map((clip) => document.audioFiles[clip.audioFileId]))],

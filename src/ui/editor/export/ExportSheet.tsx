@@ -48,8 +48,13 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
   }
 
   function requestExport() {
-    if (summary.audioFiles.length === 0) setIsConfirmingSilence(true);
+    if (summary.isSilent) setIsConfirmingSilence(true);
     else void startExport(options);
+  }
+
+  function describeSilence() {
+    if (summary.silencedTracks.length > 0) return 'Mute or solo silences every clip.';
+    return hasClips ? 'The loop is empty.' : 'This project is empty.';
   }
 
   const footer = (
@@ -80,7 +85,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
       {isConfirmingSilence && (
         <ConfirmDialog
           title="Export a silent file?"
-          message={hasClips ? 'The loop is empty.' : 'This project is empty.'}
+          message={describeSilence()}
           confirmLabel="Export anyway"
           onConfirm={() => startExport(options)}
           onClose={() => setIsConfirmingSilence(false)}
