@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { AppError } from '../../domain/errors';
+import { getAudioFileName } from '../../domain/names';
 import type { FilePath } from '../../services/fileStore';
 import { getProjectDirectoryPath, resolveAudioFilePath } from '../../storage/audioFilePaths';
 import { loadDocument } from '../../storage/documentRepository';
@@ -19,6 +20,12 @@ import { convertToManifestProject } from './manifestProject';
 import { MANIFEST_FORMAT, MANIFEST_VERSION, type ManifestProject } from './manifestSchema';
 
 const BACKUP_DIRECTORY_PATH = 'cache/backups';
+
+interface BackupResult {
+  status: 'saved' | 'cancelled';
+  /** The audio files that are not on disk, and so not in the backup. */
+  missingAudioNames: string[];
+}
 
 async function readProject(
   { database, services: { fileStore } }: EngineContext,
@@ -63,7 +70,7 @@ async function writeBackupFile(
   context: EngineContext,
   projectIds: string[],
   reportProgress: ReportProgress,
-): Promise<FilePath> {
+): Promise<{ path: FilePath; missingAudioNames: string[] }> {
   const projects: ManifestProject[] = [];
   const audioEntries: ZipEntrySource[] = [];
   for (const [projectIndex, projectId] of projectIds.entries()) {
@@ -79,7 +86,11 @@ async function writeBackupFile(
   ]);
   const fileName = createBackupFileName(projects, context.services.clock.getCurrentDate());
   const request = { directoryPath: BACKUP_DIRECTORY_PATH, fileName, source } as const;
-  return writeExportFile(context.services, request, reportProgress);
+  const path = await writeExportFile(context.services, request, reportProgress);
+  const missingFiles = projects.flatMap(({ audioFiles }) =>
+    audioFiles.filter(({ byteCount }) => byteCount === null),
+  );
+  return { path, missingAudioNames: missingFiles.map(getAudioFileName) };
 }
 
 /** Writes the projects to one ZIP and asks where to save it. No copy stays in the cache. */
@@ -87,12 +98,13 @@ export async function backUpProjects(
   context: EngineContext,
   projectIds: string[],
   control?: TaskControl,
-): Promise<'saved' | 'cancelled'> {
+): Promise<BackupResult> {
   const { clock, filePicker, fileStore } = context.services;
-  const path = await writeBackupFile(context, projectIds, createProgressReporter(clock, control));
+  const reportProgress = createProgressReporter(clock, control);
+  const { path, missingAudioNames } = await writeBackupFile(context, projectIds, reportProgress);
   control?.onProgress(1);
   try {
-    return await filePicker.saveFile(path, ZIP_MIME_TYPE);
+    return { status: await filePicker.saveFile(path, ZIP_MIME_TYPE), missingAudioNames };
   } catch (cause) {
     throw new AppError({ code: 'backupSaveFailed' }, `failed to save path ${path}`, { cause });
   } finally {

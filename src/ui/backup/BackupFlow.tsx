@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { backUpProjects } from '../../engine/backup/backUpProjects';
 import { TaskDialog } from '../components/TaskDialog';
 import { useTaskDialog } from '../components/useTaskDialog';
+import { formatNames } from '../format/formatNames';
 import { useEngine } from '../hooks/useEngine';
 import { describeProjects } from './describeProjects';
 
@@ -19,8 +20,10 @@ export function BackupFlow({ projectIds, onClose }: BackupFlowProps) {
 
   function startBackup() {
     void dialog.startTask(async (control) => {
-      const result = await backUpProjects(engine, projectIds, control);
-      return result === 'saved' ? `Backed up ${subject}` : "The backup wasn't saved";
+      const { status, missingAudioNames } = await backUpProjects(engine, projectIds, control);
+      if (status === 'cancelled') return "The backup wasn't saved";
+      if (missingAudioNames.length === 0) return `Backed up ${subject}`;
+      return `Backed up ${subject} without missing audio: ${formatNames(missingAudioNames)}`;
     });
   }
 

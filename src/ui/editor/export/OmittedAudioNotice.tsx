@@ -1,16 +1,9 @@
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { getAudioFileName } from '../../../domain/names';
 import type { ExportSummary } from '../../../engine/export/exportSummary';
+import { formatNames } from '../../format/formatNames';
 import { useEditorState } from '../useEditorSession';
 import { Notice } from './Notice';
-
-const MAX_LISTED_NAME_COUNT = 4;
-
-function formatNames(names: string[]): string {
-  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
-  const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
-  return unlistedCount > 0 ? `${listedNames} and ${unlistedCount} more` : listedNames;
-}
 
 /** Names the audio that is on the grid but will not be in the export. */
 export function OmittedAudioNotice({ summary }: { summary: ExportSummary }) {
