@@ -19,6 +19,12 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
 ];
 
+/** Slow tests of features that have no platform-specific code. */
+const IOS_ONLY_TEST_PATTERNS = [
+  '/grid/Grid',
+  '/acceptance/(backup|doubleTaps|export|grid|import|projectActions|trim)',
+];
+
 /** Jest's sandbox makes each lookup of a global slow. These become variables of each module. */
 const sandboxInjectedGlobals = [
   'Array',
@@ -59,7 +65,7 @@ function createPhoneProject(platform) {
   };
 }
 
-/** `*.test.ts` files run on plain Node. `*.test.tsx` files render, once per phone platform. */
+/** `*.test.ts` files run on plain Node. `*.test.tsx` files render under a phone's preset. */
 module.exports = {
   // The default leaves a core idle, which is half of a two-core machine.
   maxWorkers: '100%',
@@ -74,6 +80,6 @@ module.exports = {
       sandboxInjectedGlobals,
     },
     createPhoneProject('ios'),
-    createPhoneProject('android'),
+    { ...createPhoneProject('android'), testPathIgnorePatterns: IOS_ONLY_TEST_PATTERNS },
   ],
 };

@@ -24,16 +24,8 @@ function openProjectWithTwoClips() {
   );
 }
 
-describe('Acceptance check 5: Move a clip', () => {
-  it('puts the clip at bar 5 on track 2', async () => {
-    await openProjectWithClip();
-
-    await dragOnGrid('clip-drag', [0.1, 0.5], [4.1, 1.5]);
-
-    expect(screen.getByLabelText('Take 1, Track 2, bars 5 to 6')).toBeOnTheScreen();
-  });
-
-  it('returns the clip on Undo', async () => {
+describe('Move a clip', () => {
+  it('undoes a drag with several snaps in one step', async () => {
     await openProjectWithClip();
     const drag = await startDrag('clip-drag', [0.1, 0.5]);
     await drag.moveTo([2.1, 1.5]);

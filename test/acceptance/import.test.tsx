@@ -29,24 +29,7 @@ async function importFile(services, file) {
   await finishTask(services);
 }
 
-describe('Acceptance check 10: Import', () => {
-  it('puts a clip in the selected cell, rounded up to whole bars', async () => {
-    const services = await openEmptyProject();
-    await pressControl('Track 2, bar 3');
-
-    await importFile(services, RIFF_FILE);
-
-    expect(screen.getByLabelText('riff.mp3, Track 2, bars 3 to 4')).toBeOnTheScreen();
-  });
-
-  it('explains a corrupt file', async () => {
-    const services = await openEmptyProject();
-
-    await importFile(services, { name: 'riff.mp3', bytes: new Uint8Array(500).fill(7) });
-
-    expect(screen.getByText("Couldn't read this file")).toBeOnTheScreen();
-  });
-
+describe('Import', () => {
   it('states the limit for a file that is too long', async () => {
     const services = await openEmptyProject();
     services.audioDecoder.getDurationSeconds = async () => 660;

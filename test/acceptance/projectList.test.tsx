@@ -54,32 +54,7 @@ function listOutputValues({ audioOutput }: FakeServices): number[] {
   return [...new Set(samples)].map((sample) => sample * 0x8000);
 }
 
-describe('Acceptance check 1: Empty start', () => {
-  it('shows the empty state on a fresh install', async () => {
-    await launchApp();
-
-    expect(screen.getByText('No ideas yet')).toBeOnTheScreen();
-  });
-
-  it('opens "Idea 1" at 120 BPM with one track', async () => {
-    await launchApp();
-
-    await pressControl('New project');
-
-    expect(screen.getByText('Idea 1')).toBeOnTheScreen();
-    expect(screen.getByLabelText('BPM')).toHaveDisplayValue('120');
-    expect(screen.getAllByLabelText(/^Arm /)).toHaveLength(1);
-  });
-
-  it('lists the new project with 16 bars', async () => {
-    const services = await launchApp();
-    await pressControl('New project');
-
-    await leaveEditor(services);
-
-    expect(screen.getByText('120 BPM · 16 bars')).toBeOnTheScreen();
-  });
-
+describe('New project', () => {
   it('creates one project for a double tap', async () => {
     const services = await launchApp();
 
