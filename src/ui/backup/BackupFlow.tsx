@@ -23,7 +23,7 @@ export function BackupFlow({ projectIds, onClose }: BackupFlowProps) {
       const { status, missingAudioNames } = await backUpProjects(engine, projectIds, control);
       if (status === 'cancelled') return "The backup wasn't saved";
       if (missingAudioNames.length === 0) return `Backed up ${subject}`;
-      return `Backed up ${subject} without missing audio: ${formatNames(missingAudioNames)}`;
+      return `Backed up ${subject}. Missing audio: ${formatNames(missingAudioNames)}.`;
     });
   }
 

@@ -15,7 +15,7 @@ import { Hatching } from './Hatching';
 const SILENCED_FILL_ALPHA = '4D';
 const WAVEFORM_ALPHA = 'DD';
 /** A narrower clip would truncate "Missing audio". */
-const MIN_LONG_LABEL_WIDTH = 112;
+const MIN_LONG_LABEL_WIDTH = 96;
 
 interface ClipBodyProps {
   clip: Clip;

@@ -9,6 +9,8 @@ import { useViewport } from '../viewport/useViewport';
 
 /** A narrower clip has no room for a legible name. */
 const MIN_CLIP_WIDTH = 48;
+/** A narrower clip needs half of its left margin for a name of seven characters. */
+const MIN_FULL_MARGIN_CLIP_WIDTH = 58;
 /** A narrower clip scrolls away soon after its name, and is not worth an animated style. */
 const MIN_STICKY_CLIP_WIDTH = 160;
 /** A sticky name stops this far before the clip's end, and scrolls away with it. */
@@ -38,7 +40,9 @@ export function ClipName({ name, color, startBar, lengthBars, barWidth, isSticky
       {text}
     </StickyContainer>
   ) : (
-    <View style={styles.name}>{text}</View>
+    <View style={[styles.name, clipWidth < MIN_FULL_MARGIN_CLIP_WIDTH && styles.narrowName]}>
+      {text}
+    </View>
   );
 }
 
@@ -52,4 +56,7 @@ function StickyContainer({ startBar, lengthBars, children }: PropsWithChildren<C
   return <Animated.View style={[styles.name, stickyStyle]}>{children}</Animated.View>;
 }
 
-const styles = StyleSheet.create({ name: { position: 'absolute', top: 5, left: 8, right: 2 } });
+const styles = StyleSheet.create({
+  name: { position: 'absolute', top: 5, left: 8, right: 2 },
+  narrowName: { left: 4 },
+});
