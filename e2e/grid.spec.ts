@@ -77,6 +77,16 @@ for (const label of ['Track 2, bar 2', CLIP_LABEL]) {
   });
 }
 
+test('a two-finger scroll on a trackpad moves to later bars', async ({ page }) => {
+  await getByExactLabel(page, 'Track 2, bar 2').evaluate((cell) => {
+    for (let stepIndex = 0; stepIndex < 5; stepIndex++) {
+      cell.dispatchEvent(new WheelEvent('wheel', { bubbles: true, deltaX: 40 }));
+    }
+  });
+
+  await expect(getByExactLabel(page, 'Ruler, bar 1')).not.toBeInViewport();
+});
+
 test('a pinch zooms around its focal point', async ({ page }) => {
   const { x, y } = await getCenter(page, 'Track 2, bar 3');
 
