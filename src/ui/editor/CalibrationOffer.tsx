@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { canOfferCalibration, isOverdub } from '../../domain/calibrationOffer';
 import type { OutputRoute } from '../../domain/types';
-import { ActionBar } from '../components/ActionBar';
+import { ACTION_BAR_INSET, ActionBar } from '../components/ActionBar';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -56,33 +56,37 @@ function OfferBanner({ route }: { route: OutputRoute }) {
   useTakeStart(() => runAction(endOffer));
 
   return (
-    <ActionBar>
-      <Text
-        variant="caption"
-        weight="medium"
-        numberOfLines={2}
-        adjustsFontSizeToFit
-        style={styles.message}
-      >
-        {MESSAGE_BY_ROUTE[route]}
-      </Text>
-      <Touchable onPress={() => runAction(openCalibration)} style={styles.action}>
-        <Text weight="bold" color="accentText">
-          Calibrate
+    <View style={styles.container}>
+      <ActionBar>
+        <Text
+          variant="caption"
+          weight="medium"
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          style={styles.message}
+        >
+          {MESSAGE_BY_ROUTE[route]}
         </Text>
-      </Touchable>
-      <IconButton
-        icon={X}
-        label="Skip calibration"
-        color="textMuted"
-        iconSize={18}
-        onPress={() => runAction(endOffer)}
-      />
-    </ActionBar>
+        <Touchable onPress={() => runAction(openCalibration)} style={styles.action}>
+          <Text weight="bold" color="accentText">
+            Calibrate
+          </Text>
+        </Touchable>
+        <IconButton
+          icon={X}
+          label="Skip calibration"
+          color="textMuted"
+          iconSize={18}
+          onPress={() => runAction(endOffer)}
+        />
+      </ActionBar>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Takes its height from the grid, because it would otherwise stay over + Track.
+  container: { height: ACTION_BAR_INSET + 6 },
   message: { flex: 1, paddingLeft: 14 },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingLeft: 8 },
 });
