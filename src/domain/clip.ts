@@ -1,5 +1,5 @@
 import { countBarsToCover, countFramesInBars } from './timing';
-import type { BarRange, Clip, ProjectTiming } from './types';
+import type { AudioFile, BarRange, Clip, ProjectTiming } from './types';
 
 export function getClipEndBar(clip: Clip): number {
   return clip.startBar + clip.lengthBars;
@@ -31,5 +31,14 @@ export function sliceClip(clip: Clip, range: BarRange, timing: ProjectTiming): C
     lengthBars: range.endBar - range.startBar,
     offsetFrames: getSourceFrameAtBar(clip, range.startBar, timing),
     endFrames: isEndCut ? Math.min(clip.endFrames, cutFrame) : clip.endFrames,
+  };
+}
+
+/** Returns `clip` with its audio `frameCount` frames earlier. */
+export function shiftClipAudio(clip: Clip, frameCount: number, audioFile: AudioFile): Clip {
+  return {
+    ...clip,
+    offsetFrames: clip.offsetFrames + frameCount,
+    endFrames: Math.min(clip.endFrames + frameCount, audioFile.frames),
   };
 }

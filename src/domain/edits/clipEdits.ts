@@ -1,5 +1,5 @@
 import { clampNumber } from '../clamp';
-import { getClipEndBar, sliceClip } from '../clip';
+import { getClipEndBar, shiftClipAudio, sliceClip } from '../clip';
 import { listClips } from '../document';
 import { AppError } from '../errors';
 import { MAX_GAIN } from '../limits';
@@ -79,9 +79,8 @@ export function shiftAudioFile(
   const audioFile = draft.audioFiles[audioFileId];
   audioFile.downbeatFrame += frameCount;
   audioFile.contentEndFrame = Math.min(audioFile.contentEndFrame + frameCount, audioFile.frames);
-  for (const { id } of listClips(draft).filter((clip) => clip.audioFileId === audioFileId)) {
-    const clip = draft.clips[id];
-    clip.offsetFrames += frameCount;
-    clip.endFrames = Math.min(clip.endFrames + frameCount, audioFile.frames);
+  for (const clip of listClips(draft)) {
+    if (clip.audioFileId !== audioFileId) continue;
+    Object.assign(draft.clips[clip.id], shiftClipAudio(clip, frameCount, audioFile));
   }
 }

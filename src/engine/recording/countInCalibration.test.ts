@@ -1,5 +1,6 @@
 import { openRecordingSession, type RecordingSession } from '../../../test/engine/recordingHarness';
 import { PERCUSSION_MODELS, synthesizePercussion } from '../../../test/signals/percussion';
+import { copyClip, pasteAtSelectedCell } from '../editor/clipCommands';
 
 /** The microphone picks up the speaker 85 ms late, which is 45 ms more than the estimate. */
 async function openLoopbackSession(overrides = {}) {
@@ -71,6 +72,26 @@ it('stays corrected after Undo of a trim from before the measurement', async () 
   session.editor.undoEdit();
 
   expect(await measureClickDelayMs(session)).toBeCloseTo(0, 0);
+});
+
+it('corrects a take that was copied before the measurement', async () => {
+  const session = await recordLoopedTake();
+  copyClip(session.editor, session.listTakeClips()[0].id);
+  await session.pressStop();
+
+  pasteAtSelectedCell(session.editor);
+
+  expect(await measureClickDelayMs(session)).toBeCloseTo(0, 0);
+});
+
+it('corrects the replaced take from which Keep the rest restores bars', async () => {
+  const session = await recordLoopedTake();
+  const [{ offsetFrames }] = session.listTakeClips();
+
+  await session.recordTake(0.5);
+
+  const [replacedClip] = session.stopEvents.at(-1).takeResult.placement.replacedClips;
+  expect((replacedClip.offsetFrames - offsetFrames) / 48).toBeCloseTo(45, 0);
 });
 
 it('reports the measurement once', async () => {

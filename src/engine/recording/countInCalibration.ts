@@ -1,9 +1,10 @@
 import { measureLatencyInSteps, type LatencyMeasurement } from '../../audio/measureLatency';
 import { listBeats } from '../../audio/metronome';
+import { shiftClipAudio } from '../../domain/clip';
 import { shiftAudioFile } from '../../domain/edits/clipEdits';
 import { getLatencyRange, getRouteLatency } from '../../domain/latency';
 import { convertBarToFrame, convertMsToFrames } from '../../domain/timing';
-import type { AudioFile, OutputRoute, ProjectTiming } from '../../domain/types';
+import type { AudioFile, Clip, OutputRoute, ProjectTiming } from '../../domain/types';
 import { readAudioSamples } from '../../storage/audioFileReader';
 import type { EngineContext } from '../context';
 import type { Editor } from '../editor/editor';
@@ -20,6 +21,12 @@ export interface TakeConditions {
   hasCountIn: boolean;
   route: OutputRoute;
   latencyMs: number;
+}
+
+export interface CountInCalibration {
+  latencyMs: number;
+  /** Corrects a clip that has been held outside the document since before the measurement. */
+  correctClip(clip: Clip): Clip;
 }
 
 async function measureCountIn(
@@ -47,16 +54,43 @@ async function measureCountIn(
   });
 }
 
+/** Moves `takes` to `latencyMs` in the document, in its undo history and in the copied clip. */
+function correctTakes(
+  editor: Editor,
+  takes: TakeConditions[],
+  latencyMs: number,
+): CountInCalibration {
+  const { document, copiedClip } = editor.store.getState();
+  const shifts = takes.map((take) => ({
+    audioFile: document.audioFiles[take.audioFileId],
+    frameCount: convertMsToFrames(latencyMs - take.latencyMs, take.timing.sampleRate),
+  }));
+
+  function correctClip(clip: Clip): Clip {
+    const shift = shifts.find(({ audioFile }) => audioFile.id === clip.audioFileId);
+    return shift ? shiftClipAudio(clip, shift.frameCount, shift.audioFile) : clip;
+  }
+
+  editor.applyEdit(
+    (draft) => {
+      for (const shift of shifts) shiftAudioFile(draft, shift.audioFile.id, shift.frameCount);
+    },
+    { isUndoable: false },
+  );
+  if (copiedClip) editor.store.setState({ copiedClip: correctClip(copiedClip) });
+  return { latencyMs, correctClip };
+}
+
 /**
  * While the speaker's latency is only an estimate, measures it from the count-in that the
  * microphone picked up, stores it, and corrects the saved ones among `takes`, which come from one
- * run of the transport. Returns the stored latency, or null.
+ * run of the transport. Returns null when it measures nothing.
  */
 export async function calibrateFromCountIn(
   context: EngineContext,
   editor: Editor,
   takes: TakeConditions[],
-): Promise<number | null> {
+): Promise<CountInCalibration | null> {
   const { audioFiles } = editor.store.getState().document;
   const savedTakes = takes.filter(
     (take) => take.route === 'speaker' && take.audioFileId in audioFiles,
@@ -72,15 +106,7 @@ export async function calibrateFromCountIn(
   );
   if (measurement.status !== 'measured') return null;
 
-  editor.applyEdit(
-    (draft) => {
-      for (const { audioFileId, latencyMs, timing } of savedTakes) {
-        const correctionMs = measurement.latencyMs - latencyMs;
-        shiftAudioFile(draft, audioFileId, convertMsToFrames(correctionMs, timing.sampleRate));
-      }
-    },
-    { isUndoable: false },
-  );
+  const calibration = correctTakes(editor, savedTakes, measurement.latencyMs);
   context.settings.setRouteLatency('speaker', measurement.latencyMs);
-  return measurement.latencyMs;
+  return calibration;
 }

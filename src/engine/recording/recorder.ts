@@ -2,7 +2,11 @@ import { getRouteLatency } from '../../domain/latency';
 import type { Cell, PendingTake } from '../../domain/types';
 import type { EngineContext } from '../context';
 import type { Editor } from '../editor/editor';
-import { calibrateFromCountIn, type TakeConditions } from './countInCalibration';
+import {
+  calibrateFromCountIn,
+  type CountInCalibration,
+  type TakeConditions,
+} from './countInCalibration';
 import { createMicrophone } from './microphone';
 import { startTake, type Take, type TakeSchedule } from './take';
 import { startTakeCapture, type CaptureFailure } from './takeCapture';
@@ -18,8 +22,8 @@ interface RecordingRequest {
 /** The input side of one run of the transport. */
 interface Recorder {
   startRecording(request: RecordingRequest): Promise<Take>;
-  /** Closes the input. Returns the latency measured from a count-in, or null. Never rejects. */
-  closeRecorder(): Promise<number | null>;
+  /** Closes the input, and calibrates from a count-in if it can. Never rejects. */
+  closeRecorder(): Promise<CountInCalibration | null>;
 }
 
 export function createRecorder(

@@ -11,6 +11,7 @@ import { startSongPlayback, type SongPlayback } from './songPlayback';
 import { refreshLoopedTake, scheduleNextTake, scheduleTakeAtBar } from './takeScheduling';
 import {
   createRunningState,
+  createStopEvent,
   type StopEvent,
   type StopReason,
   type TransportState,
@@ -123,9 +124,9 @@ export function createTransportRun(
     const stopFrame = getStopFrame(reason);
     stopPlayback();
     const takeResult = await finishTake(stopFrame);
-    const calibratedLatencyMs = await recorder.closeRecorder();
+    const calibration = await recorder.closeRecorder();
     context.audioDevice.releaseOutput(listener);
-    return { reason, takeResult, calibratedLatencyMs };
+    return createStopEvent(reason, takeResult, calibration);
   }
 
   function getReachedLimit() {

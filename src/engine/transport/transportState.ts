@@ -1,6 +1,7 @@
 import { getSongPosition } from '../../audio/timeline';
 import { getFramesPerBeat } from '../../domain/timing';
 import type { InterruptionReason } from '../playback/audioDevice';
+import type { CountInCalibration } from '../recording/countInCalibration';
 import type { LiveTake, Take, TakeResult } from '../recording/take';
 import type { CaptureFailure } from '../recording/takeCapture';
 import type { TakeLimit } from '../recording/takePlan';
@@ -37,6 +38,22 @@ export interface StopEvent {
   takeResult: TakeResult | null;
   /** The speaker's latency, when it has just been measured from a count-in. */
   calibratedLatencyMs: number | null;
+}
+
+/** `takeResult` precedes the calibration, so the clips that it holds are not yet corrected. */
+export function createStopEvent(
+  reason: StopReason,
+  takeResult: TakeResult | null,
+  calibration: CountInCalibration | null,
+): StopEvent {
+  const event = { reason, takeResult, calibratedLatencyMs: calibration?.latencyMs ?? null };
+  if (!calibration || takeResult?.status !== 'saved') return event;
+
+  const placement = {
+    clip: calibration.correctClip(takeResult.placement.clip),
+    replacedClips: takeResult.placement.replacedClips.map(calibration.correctClip),
+  };
+  return { ...event, takeResult: { status: 'saved', placement } };
 }
 
 export function createStoppedState(playheadBar: number): TransportState {
