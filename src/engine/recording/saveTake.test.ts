@@ -1,5 +1,6 @@
 import { trackLargestTransfer } from '../../../test/engine/exportHarness';
 import { NO_HELD_RESOURCES, openRecordingSession } from '../../../test/engine/recordingHarness';
+import { deleteTrack } from '../../domain/edits/trackEdits';
 
 async function recordForOneSecond() {
   const session = await openRecordingSession();
@@ -102,6 +103,17 @@ describe.each([
     await retrySave();
 
     expect(Math.abs(getTakeSeconds() - 1)).toBeLessThan(0.07);
+  });
+
+  it('a retry puts the take on a new track when its own was deleted', async () => {
+    const { editor, removeFault, retrySave, getDocument } = await failSave();
+    removeFault();
+    editor.applyEdit((draft) => deleteTrack(draft, 'track-1'));
+
+    await retrySave();
+
+    const { clips, tracks } = getDocument();
+    expect(Object.values(clips)).toMatchObject([{ trackId: tracks[1]?.id, startBar: 0 }]);
   });
 
   it('two retries save the take once', async () => {

@@ -1,4 +1,5 @@
 import { placeClip, type Placement } from '../../domain/edits/placement';
+import { addTrack } from '../../domain/edits/trackEdits';
 import { MIN_TAKE_SECONDS } from '../../domain/limits';
 import type { PendingTake } from '../../domain/types';
 import type { Editor } from '../editor/editor';
@@ -32,8 +33,13 @@ async function placeTake(editor: Editor, take: StoppedTake): Promise<Placement |
   const contentEndFrame = Math.min(frames, pendingTake.downbeatFrame + frameCount);
   const { document } = editor.store.getState();
   const audioFile = createTakeAudioFile(document, pendingTake, { frames, contentEndFrame });
+  // The track can be deleted between a failed save and its retry.
+  const hasTrack = document.tracks.some(({ id }) => id === pendingTake.trackId);
   return editor.applyEdit(
-    (draft) => placeClip(draft, createTakeClip(draft, pendingTake, editor.createId)),
+    (draft) => {
+      const trackId = hasTrack ? pendingTake.trackId : addTrack(draft, editor.createId);
+      return placeClip(draft, createTakeClip(draft, { ...pendingTake, trackId }, editor.createId));
+    },
     { newAudio: { audioFile, peaks: capture.writer.peaks } },
   );
 }
