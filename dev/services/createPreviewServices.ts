@@ -37,7 +37,7 @@ export function createPreviewServices(): Services {
     filePicker: createBrowserFilePicker(fileStore, createId),
     fileStore,
     haptics: { playEffect: () => {} },
-    keepAwake: { setEnabled: () => {} },
+    keepAwake: { acquireLock: () => () => {} },
     shareSheet: { shareFile: (path, mimeType) => downloadFile(fileStore, path, mimeType) },
   };
 }

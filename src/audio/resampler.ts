@@ -1,6 +1,11 @@
 import { downmixBlock } from './downmix';
 import { createPolyphaseFilter } from './polyphaseFilter';
 
+interface ResamplerInput {
+  sampleRate: number;
+  channels: Float32Array[];
+}
+
 interface MonoResampler {
   /** The length of the whole output. */
   frameCount: number;
@@ -15,15 +20,19 @@ function applyKernel(kernel: Float32Array, input: Float32Array, startIndex: numb
   return sum;
 }
 
+export function countResampledFrames(input: ResamplerInput, outputSampleRate: number): number {
+  return Math.ceil(((input.channels[0]?.length ?? 0) * outputSampleRate) / input.sampleRate);
+}
+
 /** Averages the channels and converts them to `outputSampleRate`, without delay. */
 export function createMonoResampler(
-  { sampleRate, channels }: { sampleRate: number; channels: Float32Array[] },
+  { sampleRate, channels }: ResamplerInput,
   outputSampleRate: number,
 ): MonoResampler {
-  const inputFrameCount = channels[0]?.length ?? 0;
+  const outputFrameCount = countResampledFrames({ sampleRate, channels }, outputSampleRate);
   if (sampleRate === outputSampleRate) {
     return {
-      frameCount: inputFrameCount,
+      frameCount: outputFrameCount,
       renderBlock: (startFrame, frameCount) => downmixBlock(channels, startFrame, frameCount),
     };
   }
@@ -56,5 +65,5 @@ export function createMonoResampler(
     return output;
   }
 
-  return { frameCount: Math.ceil((inputFrameCount * outputSampleRate) / sampleRate), renderBlock };
+  return { frameCount: outputFrameCount, renderBlock };
 }

@@ -9,6 +9,7 @@ import {
 import { runTransaction } from '../storage/database';
 import type { EngineContext } from './context';
 import { createProgressReporter } from './longTask';
+import { sumByteCounts } from './sumByteCounts';
 
 export interface StorageUsage {
   /** The audio of all projects, including the unused part. */
@@ -16,10 +17,6 @@ export interface StorageUsage {
   unusedByteCount: number;
   /** Includes files that have no row, and unreferenced rows whose file is missing. */
   unusedFileCount: number;
-}
-
-function sumByteCounts(files: FileEntry[]): number {
-  return files.reduce((sum, file) => sum + file.byteCount, 0);
 }
 
 function filterUnusedFiles(database: Database, files: FileEntry[]): FileEntry[] {

@@ -12,7 +12,8 @@ export interface Haptics {
 }
 
 export interface KeepAwake {
-  setEnabled(isEnabled: boolean): void;
+  /** The screen stays on while any lock is held. Returns the function that releases this one. */
+  acquireLock(): () => void;
 }
 
 export type LifecycleState = 'active' | 'background';

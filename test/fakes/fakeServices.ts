@@ -20,13 +20,16 @@ function createFakeHaptics() {
 }
 
 function createFakeKeepAwake() {
-  const keepAwake = {
-    isEnabled: false,
-    setEnabled(isEnabled: boolean) {
-      keepAwake.isEnabled = isEnabled;
+  let lockCount = 0;
+  return {
+    get isEnabled() {
+      return lockCount > 0;
+    },
+    acquireLock() {
+      lockCount += 1;
+      return () => void (lockCount -= 1);
     },
   };
-  return keepAwake;
 }
 
 /** A simulated phone. Its files and database outlive the app, so a second start is a relaunch. */

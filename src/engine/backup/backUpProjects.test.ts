@@ -3,6 +3,7 @@ import { buildAudioFile, buildClip, buildDocument } from '../../../test/builders
 import { openTestEditor } from '../../../test/engine/editorHarness';
 import { createTaskControlSpy, startExportHarness } from '../../../test/engine/exportHarness';
 import { actionArbitrary, runRandomAction } from '../../../test/engine/randomEdits';
+import { openRecordingSession } from '../../../test/engine/recordingHarness';
 import { matchFailure } from '../../../test/matchFailure';
 import { parseWav } from '../../../test/wav';
 import { parseZip } from '../../../test/zip';
@@ -63,6 +64,35 @@ it('names the audio that is missing from the backup', async () => {
   const result = await backUpProjects(engine, ['project-1']);
 
   expect(result.missingAudioNames).toEqual(['Take 1']);
+});
+
+describe('after a take failed to save', () => {
+  async function failSave() {
+    const session = await openRecordingSession();
+    await session.startTake();
+    await session.clock.advanceTime(0.5);
+    const removeFault = session.failDatabaseWrites();
+    await session.pressStop();
+    return { ...session, removeFault };
+  }
+
+  it('includes the take', async () => {
+    const { engine, services, removeFault } = await failSave();
+    removeFault();
+
+    await backUpProjects(engine, ['project-1']);
+
+    const files = await parseZip(services.filePicker.savedFiles[0].bytes);
+    expect(Object.keys(files)).toEqual(['manifest.json', 'audio/0/0.wav']);
+  });
+
+  it('names the take as missing when it still cannot be saved', async () => {
+    const { engine } = await failSave();
+
+    const result = await backUpProjects(engine, ['project-1']);
+
+    expect(result).toEqual({ status: 'saved', missingAudioNames: ['Unsaved take'] });
+  });
 });
 
 it('saves nothing after a cancellation', async () => {

@@ -4,6 +4,7 @@ import { getAudioFileName } from '../../domain/names';
 import type { FilePath } from '../../services/fileStore';
 import { getProjectDirectoryPath, resolveAudioFilePath } from '../../storage/audioFilePaths';
 import { loadDocument } from '../../storage/documentRepository';
+import { listPendingTakes } from '../../storage/pendingTakeRepository';
 import type { EngineContext } from '../context';
 import {
   concatenateSources,
@@ -15,6 +16,7 @@ import { writeExportFile } from '../export/exportFile';
 import { createFileName } from '../export/fileName';
 import { createZipSource, ZIP_MIME_TYPE, type ZipEntrySource } from '../export/zipSource';
 import { createProgressReporter, type ReportProgress, type TaskControl } from '../longTask';
+import { recoverPendingTakes } from '../recording/recoverPendingTakes';
 import { getAudioEntryName, MANIFEST_ENTRY_NAME } from './entryNames';
 import { convertToManifestProject } from './manifestProject';
 import { MANIFEST_FORMAT, MANIFEST_VERSION, type ManifestProject } from './manifestSchema';
@@ -23,7 +25,7 @@ const BACKUP_DIRECTORY_PATH = 'cache/backups';
 
 interface BackupResult {
   status: 'saved' | 'cancelled';
-  /** The audio files that are not on disk, and so not in the backup. */
+  /** The audio that is not in the backup: missing files, and takes that could not be saved. */
   missingAudioNames: string[];
 }
 
@@ -90,7 +92,10 @@ async function writeBackupFile(
   const missingFiles = projects.flatMap(({ audioFiles }) =>
     audioFiles.filter(({ byteCount }) => byteCount === null),
   );
-  return { path, missingAudioNames: missingFiles.map(getAudioFileName) };
+  const unsavedTakeNames = listPendingTakes(context.database)
+    .filter(({ projectId }) => projectIds.includes(projectId))
+    .map(() => 'Unsaved take');
+  return { path, missingAudioNames: [...missingFiles.map(getAudioFileName), ...unsavedTakeNames] };
 }
 
 /** Writes the projects to one ZIP and asks where to save it. No copy stays in the cache. */
@@ -100,6 +105,7 @@ export async function backUpProjects(
   control?: TaskControl,
 ): Promise<BackupResult> {
   const { clock, filePicker, fileStore } = context.services;
+  await recoverPendingTakes(context);
   const reportProgress = createProgressReporter(clock, control);
   const { path, missingAudioNames } = await writeBackupFile(context, projectIds, reportProgress);
   control?.onProgress(1);

@@ -7,12 +7,14 @@ import { insertDocument } from '../../storage/documentRepository';
 import { insertPeaks } from '../../storage/peaksRepository';
 import { computePeaks } from '../computePeaks';
 import type { EngineContext } from '../context';
-import { runFileTask, writeSourceToFile } from '../export/exportFile';
+import { writeSourceToFile } from '../export/exportFile';
+import { runFileTask } from '../fileTask';
 import { assertFreeSpace } from '../freeSpace';
 import { createProgressReporter, type ReportProgress, type TaskControl } from '../longTask';
+import { sumByteCounts } from '../sumByteCounts';
 import { convertToDocument } from './manifestProject';
 import { readBackup, type BackupProject } from './readBackup';
-import { runWithRestoreJournal } from './restoreJournal';
+import { deleteRestoreJournal, rollBackRestore, writeRestoreJournal } from './restoreJournal';
 
 /** Each file is extracted, then read again for its peaks. */
 const PASS_COUNT = 2;
@@ -65,24 +67,27 @@ async function restoreArchive(context: EngineContext, path: FilePath, control?: 
     },
     reportProgress,
   );
-  const audioByteCount = projects
-    .flatMap((project) => project.audioSources)
-    .reduce((sum, source) => sum + (source?.byteCount ?? 0), 0);
+  const audioSources = projects.flatMap((project) => project.audioSources);
+  const audioByteCount = sumByteCounts(audioSources.filter((source) => source !== null));
   // Each project also counts as one byte, so that projects without audio make progress.
   const startPass = divideProgress(reportProgress, PASS_COUNT * audioByteCount + projects.length);
   const projectIds = projects.map(() => services.createId());
 
   async function addProjects() {
+    await writeRestoreJournal(fileStore, projectIds);
     for (const [projectIndex, project] of projects.entries()) {
       await addProject(context, project, projectIds[projectIndex], startPass);
       const reportProjectProgress = startPass(1);
       await reportProjectProgress(1);
     }
+    await deleteRestoreJournal(fileStore);
   }
 
-  await runFileTask(services, audioByteCount, () =>
-    runWithRestoreJournal(context, projectIds, addProjects),
-  );
+  await runFileTask(services, {
+    byteCount: audioByteCount,
+    writeFiles: addProjects,
+    deleteFiles: () => rollBackRestore(context),
+  }).finally(() => context.projectList.invalidateProjects(projectIds));
   return projectIds;
 }
 

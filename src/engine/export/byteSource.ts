@@ -1,3 +1,5 @@
+import { sumByteCounts } from '../sumByteCounts';
+
 /** Bounds each read and write of a file that is copied without decoding. */
 const COPY_BLOCK_BYTE_COUNT = 131_072;
 
@@ -35,7 +37,7 @@ export function createTextSource(text: string): ByteSource {
 
 export function concatenateSources(sources: ByteSource[]): ByteSource {
   return {
-    byteCount: sources.reduce((sum, source) => sum + source.byteCount, 0),
+    byteCount: sumByteCounts(sources),
     async streamBlocks(writeBlock) {
       for (const source of sources) await source.streamBlocks(writeBlock);
     },

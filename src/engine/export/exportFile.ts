@@ -1,7 +1,7 @@
 import type { FilePath, FileStore } from '../../services/fileStore';
 import type { Services } from '../../services/services';
-import { assertFreeSpace } from '../freeSpace';
-import { TaskCancelledError, type ReportProgress } from '../longTask';
+import { runFileTask } from '../fileTask';
+import type { ReportProgress } from '../longTask';
 import type { ByteSource } from './byteSource';
 
 export type ExportServices = Pick<Services, 'clock' | 'createId' | 'fileStore' | 'keepAwake'>;
@@ -11,28 +11,6 @@ interface ExportFileRequest {
   directoryPath: FilePath;
   fileName: string;
   source: ByteSource;
-}
-
-/**
- * Runs `writeFiles` if `byteCount` bytes fit, and keeps the screen awake, because a locked phone
- * suspends the app. `writeFiles` must delete its files when it fails.
- */
-export async function runFileTask(
-  { fileStore, keepAwake }: ExportServices,
-  byteCount: number,
-  writeFiles: () => Promise<void>,
-): Promise<void> {
-  await assertFreeSpace(fileStore, byteCount);
-  keepAwake.setEnabled(true);
-  try {
-    await writeFiles();
-  } catch (error) {
-    // Names the cause when the storage filled up during the task.
-    if (!(error instanceof TaskCancelledError)) await assertFreeSpace(fileStore, byteCount);
-    throw error;
-  } finally {
-    keepAwake.setEnabled(false);
-  }
 }
 
 export async function writeSourceToFile(
@@ -61,13 +39,10 @@ export async function writeExportFile(
   // With its own directory, a cancelled task cannot write to or delete the file of the next one.
   const outputDirectoryPath: FilePath = `${directoryPath}/${createId()}`;
   const path: FilePath = `${outputDirectoryPath}/${fileName}`;
-  await runFileTask(services, source.byteCount, async () => {
-    try {
-      await writeSourceToFile(fileStore, path, source, reportProgress);
-    } catch (error) {
-      await fileStore.deleteDirectory(outputDirectoryPath);
-      throw error;
-    }
+  await runFileTask(services, {
+    byteCount: source.byteCount,
+    writeFiles: () => writeSourceToFile(fileStore, path, source, reportProgress),
+    deleteFiles: () => fileStore.deleteDirectory(outputDirectoryPath),
   });
   return path;
 }

@@ -1,11 +1,14 @@
+import { countResampledFrames } from '../../audio/resampler';
 import { createAudioFileClip, placeClip, type Placement } from '../../domain/edits/placement';
 import { addTrack } from '../../domain/edits/trackEdits';
 import { countBarsToCover } from '../../domain/timing';
 import type { AudioFile } from '../../domain/types';
 import type { PickedFile } from '../../services/filePicker';
+import { getFrameByteOffset } from '../../storage/audioFileFormat';
 import { getAudioFilePath, resolveAudioFilePath } from '../../storage/audioFilePaths';
 import type { EngineContext } from '../context';
 import type { Editor, NewAudio } from '../editor/editor';
+import { runFileTask } from '../fileTask';
 import type { TaskControl } from '../longTask';
 import { findContentEndFrame } from './codecPadding';
 import { decodePickedFile } from './decodePickedFile';
@@ -45,8 +48,7 @@ export async function importAudio(
   const id = services.createId();
   const target = { path: getAudioFilePath(project.id, id), sampleRate: project.sampleRate };
 
-  let result: ImportResult;
-  try {
+  async function writeAndPlaceAudio() {
     const { frameCount, peaks } = await writeDecodedAudio(services, audio, target, control);
     const audioFile: AudioFile = {
       ...target,
@@ -62,13 +64,14 @@ export async function importAudio(
       contentEndFrame: findContentEndFrame(frameCount, audio.sampleRate, project),
       createdAt: services.clock.getCurrentDate().toISOString(),
     };
-    result = placeNewAudio(editor, { audioFile, peaks });
-  } catch (error) {
-    // If this fails too, the file has no row, so it counts as unused audio.
-    await Promise.allSettled([services.fileStore.deleteFile(resolveAudioFilePath(target.path))]);
-    throw error;
+    return placeNewAudio(editor, { audioFile, peaks });
   }
 
+  const result = await runFileTask(services, {
+    byteCount: getFrameByteOffset(countResampledFrames(audio, project.sampleRate)),
+    writeFiles: writeAndPlaceAudio,
+    deleteFiles: () => services.fileStore.deleteFile(resolveAudioFilePath(target.path)),
+  });
   const { placement } = result;
   if (placement.replacedClips.length > 0) editor.events.emit('clipsReplaced', placement);
   return result;

@@ -3,9 +3,7 @@ import { createMonoResampler } from '../../audio/resampler';
 import type { AudioFile, Peaks } from '../../domain/types';
 import type { DecodedAudio } from '../../services/audioDecoder';
 import type { Services } from '../../services/services';
-import { getFrameByteOffset } from '../../storage/audioFileFormat';
 import { openAudioFileWriter } from '../../storage/audioFileWriter';
-import { assertFreeSpace } from '../freeSpace';
 import { createProgressReporter, type TaskControl } from '../longTask';
 
 /** Short enough that resampling one block of a 384 kHz file does not delay input on Hermes. */
@@ -20,8 +18,6 @@ export async function writeDecodedAudio(
 ): Promise<{ frameCount: number; peaks: Peaks }> {
   const reportProgress = createProgressReporter(clock, control);
   const { frameCount, renderBlock } = createMonoResampler(audio, target.sampleRate);
-  await assertFreeSpace(fileStore, getFrameByteOffset(frameCount));
-
   const writer = await openAudioFileWriter(fileStore, target);
   const fileRange = { startFrame: 0, endFrame: frameCount };
   for (const { startFrame, endFrame } of listBlocks(fileRange, BLOCK_FRAME_COUNT)) {

@@ -36,7 +36,7 @@ export function createAudioDevice(
   reportError: (error: unknown) => void,
 ): AudioDevice {
   const mutex = new Mutex();
-  let lease: { client: AudioClient; stopTicks(): void } | null = null;
+  let lease: { client: AudioClient; stopTicks(): void; releaseWakeLock(): void } | null = null;
   let leaseCount = 0;
   let interruption = createDeferred<InterruptionReason>();
   /** Null while the output is closed. */
@@ -96,16 +96,15 @@ export function createAudioDevice(
       if (hasStalled(audioOutput.getCurrentFrame())) handleInterruption('clockStalled');
       client.onTick();
     }, TICK_INTERVAL_MS);
-    lease = { client, stopTicks };
+    lease = { client, stopTicks, releaseWakeLock: keepAwake.acquireLock() };
     leaseCount += 1;
-    keepAwake.setEnabled(true);
   }
 
   function releaseOutput(client: AudioClient) {
     if (lease?.client !== client) return;
     lease.stopTicks();
+    lease.releaseWakeLock();
     lease = null;
-    keepAwake.setEnabled(false);
 
     const leaseCountAtRelease = leaseCount;
     async function closeOutputIfIdle() {

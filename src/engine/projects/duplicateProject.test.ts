@@ -1,5 +1,6 @@
 import { buildAudioFile, buildClip, buildDocument } from '../../../test/builders';
 import { openTestSession } from '../../../test/engine/engineHarness';
+import { openRecordingSession } from '../../../test/engine/recordingHarness';
 import { matchFailure } from '../../../test/matchFailure';
 import { loadDocument } from '../../storage/documentRepository';
 import { loadPeaks } from '../../storage/peaksRepository';
@@ -68,6 +69,19 @@ it('keeps the placed and the unplaced take after the original is deleted', async
   await deleteProject(engine, 'project-1');
 
   expect(audioFiles.map(({ path }) => readFile(`documents/${path}`))).toEqual(expectedFiles);
+});
+
+it('copies a take that failed to save', async () => {
+  const { engine, clock, startTake, pressStop, failDatabaseWrites } = await openRecordingSession();
+  await startTake();
+  await clock.advanceTime(0.5);
+  const removeFault = failDatabaseWrites();
+  await pressStop();
+  removeFault();
+
+  const { audioFiles } = await createAndLoadCopy(engine);
+
+  expect(audioFiles).toMatchObject([{ takeNumber: 1 }]);
 });
 
 it('copies the peaks', async () => {

@@ -1,13 +1,16 @@
 import { getCopyName } from '../../domain/copyName';
 import type { Project } from '../../domain/types';
+import type { Database } from '../../services/database';
 import type { FilePath, FileStore } from '../../services/fileStore';
 import { getProjectDirectoryPath, resolveAudioFilePath } from '../../storage/audioFilePaths';
 import { insertDocument, loadDocument } from '../../storage/documentRepository';
 import { copyPeaks } from '../../storage/peaksRepository';
 import { listProjectNames } from '../../storage/projectRepository';
 import type { EngineContext } from '../context';
-import { assertFreeSpace } from '../freeSpace';
-import { createProgressReporter, type TaskControl } from '../longTask';
+import { runFileTask } from '../fileTask';
+import { createProgressReporter, type ReportProgress, type TaskControl } from '../longTask';
+import { recoverPendingTakes } from '../recording/recoverPendingTakes';
+import { sumByteCounts } from '../sumByteCounts';
 import { copyDocumentWithNewIds, type AudioFileCopy } from './copyDocumentWithNewIds';
 import { runProjectTransaction } from './projectTransaction';
 
@@ -29,16 +32,12 @@ async function listFileCopies(fileStore: FileStore, audioFileCopies: AudioFileCo
   return fileCopies;
 }
 
-async function copyAudioFiles(
-  { services: { fileStore, clock } }: EngineContext,
-  audioFileCopies: AudioFileCopy[],
-  control?: TaskControl,
+async function copyFiles(
+  fileStore: FileStore,
+  fileCopies: FileCopy[],
+  reportProgress: ReportProgress,
 ) {
-  const reportProgress = createProgressReporter(clock, control);
-  const fileCopies = await listFileCopies(fileStore, audioFileCopies);
-  const totalByteCount = fileCopies.reduce((sum, { byteCount }) => sum + byteCount, 0);
-  await assertFreeSpace(fileStore, totalByteCount);
-
+  const totalByteCount = sumByteCounts(fileCopies);
   let copiedByteCount = 0;
   for (const { sourcePath, destinationPath, byteCount } of fileCopies) {
     await fileStore.copyFile(sourcePath, destinationPath);
@@ -53,25 +52,28 @@ export async function duplicateProject(
   projectId: string,
   control?: TaskControl,
 ): Promise<Project> {
-  const { database, services } = context;
+  const { database } = context;
+  const { clock, createId, fileStore } = context.services;
+  await recoverPendingTakes(context);
   const source = loadDocument(database, projectId);
-  const { document, audioFileCopies } = copyDocumentWithNewIds(source, services.createId);
+  const { document, audioFileCopies } = copyDocumentWithNewIds(source, createId);
   const name = getCopyName(source.project.name, listProjectNames(database));
-  const createdAt = services.clock.getCurrentDate().toISOString();
+  const createdAt = clock.getCurrentDate().toISOString();
   const project = { ...document.project, name, createdAt, updatedAt: createdAt };
+  const fileCopies = await listFileCopies(fileStore, audioFileCopies);
 
-  try {
-    await copyAudioFiles(context, audioFileCopies, control);
-    runProjectTransaction(context, [project.id], (transaction) => {
-      insertDocument(transaction, { ...document, project });
-      for (const { original, copy } of audioFileCopies)
-        copyPeaks(transaction, original.id, copy.id);
-    });
-  } catch (error) {
-    // If this fails too, the files have no rows, so they count as unused audio.
-    const directoryPath = getProjectDirectoryPath(project.id);
-    await Promise.allSettled([services.fileStore.deleteDirectory(directoryPath)]);
-    throw error;
+  function insertRows(transaction: Database) {
+    insertDocument(transaction, { ...document, project });
+    for (const { original, copy } of audioFileCopies) copyPeaks(transaction, original.id, copy.id);
   }
+
+  await runFileTask(context.services, {
+    byteCount: sumByteCounts(fileCopies),
+    async writeFiles() {
+      await copyFiles(fileStore, fileCopies, createProgressReporter(clock, control));
+      runProjectTransaction(context, [project.id], insertRows);
+    },
+    deleteFiles: () => fileStore.deleteDirectory(getProjectDirectoryPath(project.id)),
+  });
   return project;
 }

@@ -81,7 +81,7 @@ async function recoverTake(
   return { status: 'recovered', projectName: document.project.name, audioFile, isPlaced };
 }
 
-/** Saves the takes that an earlier process left pending. Call before any recording starts. */
+/** Saves the takes that a kill or a failed save left pending. Call while no editor is open. */
 export async function recoverPendingTakes(context: EngineContext): Promise<TakeRecovery[]> {
   const recoveries: TakeRecovery[] = [];
   for (const pendingTake of listPendingTakes(context.database)) {
