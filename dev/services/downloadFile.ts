@@ -9,7 +9,7 @@ export async function downloadFile(
   mimeType: string,
 ): Promise<void> {
   const byteCount = await fileStore.getByteCount(path);
-  if (byteCount === null) throw new Error(`No file exists at path ${path}`);
+  if (byteCount === null) throw new Error(`no file exists at path ${path}`);
   const blocks: Blob[] = [];
   for (let byteOffset = 0; byteOffset < byteCount; byteOffset += BLOCK_BYTE_COUNT) {
     const bytes = await fileStore.readRange(path, byteOffset, BLOCK_BYTE_COUNT);

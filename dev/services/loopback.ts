@@ -34,7 +34,7 @@ export function createLoopback(): Loopback {
 
   const audioInput: AudioInput = {
     async open(_sampleRate, listener) {
-      if (!delayedOutput) throw new Error('The loopback input requires an open output');
+      if (!delayedOutput) throw new Error('the loopback input requires an open output');
       await audioInput.close();
       stopCapture = await startCapture(delayedOutput, listener);
     },

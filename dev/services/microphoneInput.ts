@@ -10,7 +10,7 @@ export async function openMicrophoneTrack(): Promise<MediaStreamTrack> {
 }
 
 function createMicrophoneError(cause: unknown): AppError {
-  return new AppError({ code: 'microphoneUnavailable' }, 'Microphone capture failed', { cause });
+  return new AppError({ code: 'microphoneUnavailable' }, 'microphone capture failed', { cause });
 }
 
 export function createMicrophoneInput(): AudioInput {

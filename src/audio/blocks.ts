@@ -8,3 +8,16 @@ export function listBlocks(range: FrameRange, blockFrameCount: number): FrameRan
   }
   return blocks;
 }
+
+export function concatenateBlocks<Block extends Float32Array | Uint8Array>(
+  blocks: Block[],
+  BlockType: new (length: number) => Block,
+): Block {
+  const result = new BlockType(blocks.reduce((sum, block) => sum + block.length, 0));
+  let startIndex = 0;
+  for (const block of blocks) {
+    result.set(block, startIndex);
+    startIndex += block.length;
+  }
+  return result;
+}

@@ -1,4 +1,5 @@
-import { runSteps, type Steps } from './steps';
+import { roundToTenth } from '../domain/numbers';
+import type { Steps } from './steps';
 import { findAttackSeconds } from './tempo/attack';
 import { computeAutocorrelation } from './tempo/autocorrelation';
 import { findBpm } from './tempo/bpm';
@@ -20,11 +21,6 @@ interface TempoEstimate {
 }
 
 /** Returns null when `samples` is too short or has no steady pulse. */
-export function estimateTempo(samples: Float32Array, sampleRate: number): TempoEstimate | null {
-  return runSteps(estimateTempoInSteps(samples, sampleRate));
-}
-
-/** Yields its progress, from 0 to 1, between slices of work short enough not to block input. */
 export function* estimateTempoInSteps(
   samples: Float32Array,
   sampleRate: number,
@@ -46,7 +42,7 @@ export function* estimateTempoInSteps(
   const downbeatHop = findDownbeatHop(envelope, bpm);
   const downbeatSeconds = findAttackSeconds(signal, downbeatHop / envelope.hopsPerSecond);
   return {
-    bpm: Math.round(bpm * 10) / 10,
+    bpm: roundToTenth(bpm),
     downbeatFrame: Math.round(downbeatSeconds * sampleRate),
   };
 }

@@ -1,10 +1,15 @@
+import { runSteps } from '../../test/runSteps';
 import { applyBandPass } from '../../test/signals/bandPass';
 import { PERCUSSION_MODELS, synthesizePercussion } from '../../test/signals/percussion';
 import { addSignal, computeRms } from '../../test/signals/signalMath';
 import { synthesizeSineWave } from '../../test/signals/sineWave';
 import { synthesizeWhiteNoise } from '../../test/signals/whiteNoise';
 import { synthesizeClick } from './click';
-import { measureLatency, measureLatencyInSteps } from './measureLatency';
+import { measureLatencyInSteps } from './measureLatency';
+
+function measureLatency(request) {
+  return runSteps(measureLatencyInSteps(request));
+}
 
 /** A count-in whose recording is silent. */
 function buildRequest({ sampleRate = 48000, beatMs = 400, clickCount = 4, ...overrides } = {}) {

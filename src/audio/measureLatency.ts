@@ -1,13 +1,10 @@
+import type { LatencyRange } from '../domain/latency';
+import { roundToTenth } from '../domain/numbers';
 import { type Arrival, type ClickDetector, createClickDetector } from './clickDetector';
-import { runSteps, type Steps } from './steps';
+import type { Steps } from './steps';
 
 /** Latencies agree when the largest exceeds the smallest by at most this much. */
 const MAX_SPREAD_MS = 2;
-
-interface LatencyRange {
-  minimumMs: number;
-  maximumMs: number;
-}
 
 interface ScheduledClick {
   /** The frame of `samples` at which the click starts at zero latency. It may lie outside them. */
@@ -96,7 +93,7 @@ export function* measureLatencyInSteps(request: LatencyRequest): Steps<LatencyMe
   if (agreeingClickCount < minAgreeingClickCount || !isMajority) return { status: 'inconsistent' };
 
   // Adding 0 turns -0 into 0.
-  const latencyMs = Math.round(computeMedian(agreeingLatenciesMs) * 10) / 10 + 0;
+  const latencyMs = roundToTenth(computeMedian(agreeingLatenciesMs)) + 0;
 
   // Clicks that are more than a beat late agree on a latency that is a whole beat too short.
   // At that latency, the accent arrives where an unaccented click is expected.
@@ -111,8 +108,4 @@ export function* measureLatencyInSteps(request: LatencyRequest): Steps<LatencyMe
     return { status: 'outOfRange', latencyMs };
   }
   return { status: 'measured', latencyMs, agreeingClickCount };
-}
-
-export function measureLatency(request: LatencyRequest): LatencyMeasurement {
-  return runSteps(measureLatencyInSteps(request));
 }

@@ -1,4 +1,5 @@
 import { addTrack } from './edits/trackEdits';
+import { selectSampleRate } from './sampleRate';
 import type { CreateId, ProjectDocument, Settings } from './types';
 
 export const DEFAULT_BAR_COUNT = 16;
@@ -29,7 +30,7 @@ export function createProjectDocument(
       bpm: settings.defaultBpm,
       beatsPerBar: 4,
       barCount: DEFAULT_BAR_COUNT,
-      sampleRate: preferredSampleRate === 44_100 ? 44_100 : 48_000,
+      sampleRate: selectSampleRate(preferredSampleRate),
       loopStartBar: 0,
       loopEndBar: 4,
       loopEnabled: false,

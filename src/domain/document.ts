@@ -54,6 +54,11 @@ export function getLoopRange(project: Project): BarRange {
   return { startBar: project.loopStartBar, endBar: project.loopEndBar };
 }
 
+/** Does not depend on `loopEnabled`. */
+export function isBarInLoopRange(project: Project, barIndex: number): boolean {
+  return barIndex >= project.loopStartBar && barIndex < project.loopEndBar;
+}
+
 /** The tempos, other than the project's, at which clips on the grid were recorded. */
 export function listOtherRecordedBpms(document: ProjectDocument): number[] {
   const recordedBpms = listClips(document)

@@ -11,7 +11,12 @@ interface RouteLatency {
   isEstimate: boolean;
 }
 
-export function getLatencyRange(route: OutputRoute): { minimumMs: number; maximumMs: number } {
+export interface LatencyRange {
+  minimumMs: number;
+  maximumMs: number;
+}
+
+export function getLatencyRange(route: OutputRoute): LatencyRange {
   return { minimumMs: -200, maximumMs: route === 'bluetooth' ? 500 : 200 };
 }
 

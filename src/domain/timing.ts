@@ -32,3 +32,15 @@ export function countFramesInBars(range: BarRange, timing: ProjectTiming): numbe
 export function countBarsToCover(frameCount: number, timing: ProjectTiming): number {
   return Math.max(1, Math.ceil(convertFrameToBar(frameCount - 1, timing)));
 }
+
+/** Cuts `frameCount` to whole bars if that removes at most `toleranceFrames` and leaves a bar. */
+export function truncateToBarLine(
+  frameCount: number,
+  toleranceFrames: number,
+  timing: ProjectTiming,
+): number {
+  const wholeBarCount = Math.floor(convertFrameToBar(frameCount, timing));
+  const barLineFrame = convertBarToFrame(wholeBarCount, timing);
+  const isWithinTolerance = wholeBarCount > 0 && frameCount - barLineFrame <= toleranceFrames;
+  return isWithinTolerance ? barLineFrame : frameCount;
+}

@@ -1,4 +1,5 @@
 import { applyPatches, produce, type Patch } from 'immer';
+import { indexRowsById } from './indexRowsById';
 import { MAX_UNDO_STEPS } from './limits';
 import type { Project, ProjectDocument } from './types';
 
@@ -75,7 +76,7 @@ function correctSteps(
     // Correcting every clip for every step would block input in a large project.
     const clipIds = step.patches.flatMap(({ path }) => (path[0] === 'clips' ? [path[1]] : []));
     const restoredClips = [...new Set(clipIds)].flatMap((id) => restoredDocument.clips[id] ?? []);
-    const clips = Object.fromEntries(restoredClips.map((clip) => [clip.id, clip]));
+    const clips = indexRowsById(restoredClips);
     const clipPatches = Object.values(produce({ ...restoredDocument, clips }, correctDraft).clips)
       .filter((clip) => clip !== clips[clip.id])
       .map((clip): Patch => ({ op: 'replace', path: ['clips', clip.id], value: clip }));

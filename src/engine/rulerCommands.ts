@@ -1,3 +1,4 @@
+import { isBarInLoopRange } from '../domain/document';
 import { setLoopRange } from '../domain/edits/projectEdits';
 import type { BarRange } from '../domain/types';
 import type { Editor } from './editor/editor';
@@ -6,10 +7,10 @@ import type { EditorSession } from './editorSession';
 
 /** Inside an active loop it also selects the loop range, which shows the bar actions. */
 export function seekOnRuler({ editor, transport }: EditorSession, barIndex: number): Promise<void> {
-  const { loopEnabled, loopStartBar, loopEndBar } = editor.store.getState().document.project;
+  const { project } = editor.store.getState().document;
   // `seekToBar` clears the selected item synchronously, and then waits for the audio device.
   const pendingSeek = transport.seekToBar(barIndex);
-  if (loopEnabled && barIndex >= loopStartBar && barIndex < loopEndBar) selectLoopRange(editor);
+  if (project.loopEnabled && isBarInLoopRange(project, barIndex)) selectLoopRange(editor);
   return pendingSeek;
 }
 
@@ -17,8 +18,8 @@ export function seekOnRuler({ editor, transport }: EditorSession, barIndex: numb
 export function loopBars(editor: Editor, range: BarRange): void {
   editor.applyEdit((draft) => setLoopRange(draft, range));
   const { document, selectedBar } = editor.store.getState();
-  const { loopStartBar, loopEndBar } = document.project;
-  if (selectedBar < loopStartBar || selectedBar >= loopEndBar) selectBar(editor, loopStartBar);
+  const { project } = document;
+  if (!isBarInLoopRange(project, selectedBar)) selectBar(editor, project.loopStartBar);
   selectLoopRange(editor);
 }
 

@@ -33,7 +33,7 @@ export function createAudioInput(createRecorder: () => AudioRecorder): AudioInpu
       assertSuccess(await recorder.start());
     } catch (cause) {
       await close();
-      const message = `Failed to open the microphone at sampleRate ${sampleRate}`;
+      const message = `failed to open the microphone at sampleRate ${sampleRate}`;
       throw new AppError({ code: 'microphoneUnavailable' }, message, { cause });
     }
   }

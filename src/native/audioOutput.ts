@@ -48,7 +48,7 @@ export function createAudioOutput({ createContext, biasFrames }: AudioOutputOpti
       await stream.context.resume();
     } catch (cause) {
       await close();
-      const message = `Failed to open the audio output at sampleRate ${sampleRate}`;
+      const message = `failed to open the audio output at sampleRate ${sampleRate}`;
       throw new AppError({ code: 'audioOutputUnavailable' }, message, { cause });
     }
   }
@@ -65,7 +65,7 @@ export function createAudioOutput({ createContext, biasFrames }: AudioOutputOpti
   }
 
   function scheduleBlock(samples: Float32Array, startFrame: number): void {
-    if (!stream) throw new Error(`Cannot schedule startFrame ${startFrame} on a closed output`);
+    if (!stream) throw new Error(`cannot schedule startFrame ${startFrame} on a closed output`);
     if (samples.length === 0) return;
     const { context, sampleRate } = stream;
 

@@ -88,7 +88,7 @@ export function createAudioSession(options: AudioSessionOptions): AudioSession {
       audioManager.observeAudioInterruptions(true);
       await audioManager.setAudioSessionActivity(true);
     } catch (cause) {
-      const message = 'Failed to activate the audio session';
+      const message = 'failed to activate the audio session';
       throw new AppError({ code: 'audioOutputUnavailable' }, message, { cause });
     }
     const route = await getOutputRoute();

@@ -17,7 +17,7 @@ import { createAudioOutput, TRUNCATION_BIAS_FRAMES } from './audioOutput';
 import { createAudioSession } from './audioSession';
 import { createClock } from './clock';
 import { createId } from './createId';
-import { openDatabase } from './database';
+import { openNativeDatabase } from './database';
 import { createFilePicker } from './filePicker';
 import { createFileStore } from './fileStore';
 import { createHaptics } from './haptics';
@@ -44,7 +44,7 @@ export function createNativeServices(): Services {
     }),
     clock,
     createId,
-    database: { open: openDatabase },
+    database: { open: openNativeDatabase },
     filePicker: createFilePicker({
       picker: DocumentPicker,
       fileStore,

@@ -31,7 +31,7 @@ export function createFilePicker(options: FilePickerOptions): FilePicker {
       files: [{ uri, fileName: LOCAL_COPY_NAME }],
       destination: 'cachesDirectory',
     });
-    if (copy.status === 'error') throw new Error(`Failed to copy uri ${uri}: ${copy.copyError}`);
+    if (copy.status === 'error') throw new Error(`failed to copy uri ${uri}: ${copy.copyError}`);
     const [directoryName] = copy.localUri.split('/').slice(-2);
     return `cache/${directoryName}`;
   }
@@ -67,7 +67,7 @@ export function createFilePicker(options: FilePickerOptions): FilePicker {
         .catch(convertCancellationToNull);
       if (!results) return 'cancelled';
       const [{ error }] = results;
-      if (error) throw new Error(`Failed to save path ${path}: ${error}`);
+      if (error) throw new Error(`failed to save path ${path}: ${error}`);
       return 'saved';
     },
   };

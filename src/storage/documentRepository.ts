@@ -1,12 +1,9 @@
 import { eq, getTableColumns } from 'drizzle-orm';
+import { indexRowsById } from '../domain/indexRowsById';
 import type { ProjectDocument } from '../domain/types';
 import type { Database } from '../services/database';
 import { deleteRemovedRows, insertRows, saveChangedRows } from './rowWriter';
 import { audioFiles, clips, projects, tracks } from './schema';
-
-function indexRowsById<Row extends { id: string }>(rows: Row[]): Record<string, Row> {
-  return Object.fromEntries(rows.map((row) => [row.id, row]));
-}
 
 export function loadDocument(database: Database, projectId: string): ProjectDocument {
   const project = database.select().from(projects).where(eq(projects.id, projectId)).get();
@@ -47,8 +44,8 @@ export function insertDocument(transaction: Database, document: ProjectDocument)
 }
 
 /**
- * Writes the project row, and the other rows that differ between the documents. An edit never
- * removes an audio file. Call inside a transaction.
+ * Writes the rows that differ between the documents. An edit never removes an audio file.
+ * Call inside a transaction.
  */
 export function updateDocument(
   transaction: Database,

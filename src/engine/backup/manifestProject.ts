@@ -1,4 +1,5 @@
 import { listClips } from '../../domain/document';
+import { indexRowsById } from '../../domain/indexRowsById';
 import type { AudioFile, Clip, CreateId, ProjectDocument } from '../../domain/types';
 import type { FileEntry } from '../../services/fileStore';
 import { getAudioFilePath, resolveAudioFilePath } from '../../storage/audioFilePaths';
@@ -59,6 +60,6 @@ export function convertToDocument(
     project: { ...project, id: projectId },
     tracks,
     clips,
-    audioFiles: Object.fromEntries(audioFiles.map((audioFile) => [audioFile.id, audioFile])),
+    audioFiles: indexRowsById(audioFiles),
   };
 }

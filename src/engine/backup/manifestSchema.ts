@@ -9,6 +9,7 @@ import {
   MIN_BPM,
   TRACK_COLOR_COUNT,
 } from '../../domain/limits';
+import { PROJECT_SAMPLE_RATES } from '../../domain/sampleRate';
 
 export const MANIFEST_FORMAT = 'audio-grid-sequencer-backup';
 export const MANIFEST_VERSION = 1;
@@ -66,7 +67,7 @@ export const manifestProjectSchema = z
     bpm: bpmSchema,
     beatsPerBar: z.int().min(MIN_BEATS_PER_BAR).max(MAX_BEATS_PER_BAR),
     barCount: z.int().min(1).max(MAX_BAR_COUNT),
-    sampleRate: z.number().refine((sampleRate) => [44_100, 48_000].includes(sampleRate)),
+    sampleRate: z.number().refine((sampleRate) => PROJECT_SAMPLE_RATES.includes(sampleRate)),
     loopStartBar: z.int().min(0),
     loopEndBar: z.int(),
     loopEnabled: z.boolean(),

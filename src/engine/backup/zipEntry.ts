@@ -1,5 +1,6 @@
 import { buf as updateCrc32 } from 'crc-32';
 import { Inflate } from 'fflate';
+import { concatenateBlocks } from '../../audio/blocks';
 import { AppError, type Failure } from '../../domain/errors';
 import { createRangedSource, type ByteSource, type WriteBlock } from '../export/byteSource';
 import { STORED_METHOD } from '../export/zipSource';
@@ -13,26 +14,16 @@ const MIN_INFLATED_BLOCK_BYTE_COUNT = 32_768;
 
 class CorruptEntryError extends Error {}
 
-function concatenateBytes(chunks: Uint8Array[], byteCount: number): Uint8Array {
-  const bytes = new Uint8Array(byteCount);
-  let byteOffset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, byteOffset);
-    byteOffset += chunk.length;
-  }
-  return bytes;
-}
-
 async function streamInflated(deflatedSource: ByteSource, writeBlock: WriteBlock): Promise<void> {
-  const chunks: Uint8Array[] = [];
+  const blocks: Uint8Array[] = [];
   let bufferedByteCount = 0;
-  const inflate = new Inflate((chunk) => {
-    chunks.push(chunk);
-    bufferedByteCount += chunk.length;
+  const inflate = new Inflate((block) => {
+    blocks.push(block);
+    bufferedByteCount += block.length;
   });
 
-  async function flushChunks() {
-    await writeBlock(concatenateBytes(chunks.splice(0), bufferedByteCount));
+  async function flushBlocks() {
+    await writeBlock(concatenateBlocks(blocks.splice(0), Uint8Array));
     bufferedByteCount = 0;
   }
 
@@ -47,11 +38,11 @@ async function streamInflated(deflatedSource: ByteSource, writeBlock: WriteBlock
   await deflatedSource.streamBlocks(async (bytes) => {
     for (let offset = 0; offset < bytes.length; offset += INFLATE_INPUT_BYTE_COUNT) {
       inflateBytes(bytes.subarray(offset, offset + INFLATE_INPUT_BYTE_COUNT), false);
-      if (bufferedByteCount >= MIN_INFLATED_BLOCK_BYTE_COUNT) await flushChunks();
+      if (bufferedByteCount >= MIN_INFLATED_BLOCK_BYTE_COUNT) await flushBlocks();
     }
   });
   inflateBytes(new Uint8Array(0), true);
-  await flushChunks();
+  await flushBlocks();
 }
 
 async function openCompressedData(file: ZipFile, entry: ZipEntry): Promise<ByteSource> {

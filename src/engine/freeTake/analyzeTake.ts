@@ -1,3 +1,4 @@
+import { listBlocks } from '../../audio/blocks';
 import { estimateTempoInSteps, MAX_TEMPO_ANALYSIS_SECONDS } from '../../audio/estimateTempo';
 import { findSoundStartFrame } from '../../audio/soundStart';
 import { clampNumber } from '../../domain/clamp';
@@ -42,11 +43,10 @@ async function readSamplesInBlocks(
   reportProgress: ReportProgress,
 ): Promise<Float32Array> {
   const samples = new Float32Array(range.endFrame - range.startFrame);
-  for (let index = 0; index < samples.length; index += BLOCK_FRAME_COUNT) {
-    const startFrame = range.startFrame + index;
-    const endFrame = Math.min(startFrame + BLOCK_FRAME_COUNT, range.endFrame);
-    await reportProgress(index / samples.length);
-    samples.set(await readAudioSamples(fileStore, audioFile, { startFrame, endFrame }), index);
+  for (const block of listBlocks(range, BLOCK_FRAME_COUNT)) {
+    const startIndex = block.startFrame - range.startFrame;
+    await reportProgress(startIndex / samples.length);
+    samples.set(await readAudioSamples(fileStore, audioFile, block), startIndex);
   }
   return samples;
 }

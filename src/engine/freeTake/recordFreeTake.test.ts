@@ -1,10 +1,9 @@
-import { buildAudioFile, buildClip, buildDocument } from '../../../test/builders';
 import { openTestSession, startTestEngine } from '../../../test/engine/engineHarness';
 import { matchFailure } from '../../../test/matchFailure';
 import { findPeak } from '../../../test/signals/signalMath';
 import { loadDocument } from '../../storage/documentRepository';
 import { listProjectNames } from '../../storage/projectRepository';
-import { findSoleFreeTakeClip, recordFreeTake } from './recordFreeTake';
+import { recordFreeTake } from './recordFreeTake';
 
 async function startFreeTake(durationSeconds: number) {
   const session = await openTestSession();
@@ -105,24 +104,5 @@ describe('at the launch after the process ended during the take', () => {
     const { engine } = await startTestEngine(services);
 
     expect(listProjectNames(engine.database)).toEqual([]);
-  });
-});
-
-describe('findSoleFreeTakeClip', () => {
-  const clip = buildClip();
-
-  it.each([
-    ['finds the only clip when it has no tempo', null, [clip], clip],
-    ['ignores a take with a tempo', 120, [clip], undefined],
-    [
-      'ignores a take beside another clip',
-      null,
-      [clip, buildClip({ id: 'clip-2', startBar: 2 })],
-      undefined,
-    ],
-  ])('%s', (_description, recordedBpm, clips, expectedClip) => {
-    const document = buildDocument({ audioFiles: [buildAudioFile({ recordedBpm })], clips });
-
-    expect(findSoleFreeTakeClip(document)).toBe(expectedClip);
   });
 });

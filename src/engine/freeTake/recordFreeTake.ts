@@ -1,5 +1,5 @@
-import { listClips } from '../../domain/document';
-import type { Clip, ProjectDocument } from '../../domain/types';
+import { findFreeTakeClip } from '../../domain/freeTake';
+import type { Clip } from '../../domain/types';
 import { listPendingTakes } from '../../storage/pendingTakeRepository';
 import type { EngineContext } from '../context';
 import { createDeferred } from '../deferred';
@@ -38,18 +38,6 @@ async function recordUntilStop(
   } finally {
     transport.events.off('stop', stop.resolve);
   }
-}
-
-function findFreeTakeClip(document: ProjectDocument): Clip | undefined {
-  return listClips(document).find(({ audioFileId }) => {
-    const { source, recordedBpm } = document.audioFiles[audioFileId];
-    return source === 'recorded' && recordedBpm === null;
-  });
-}
-
-/** A take without a tempo can set the project's only while no other clip depends on it. */
-export function findSoleFreeTakeClip(document: ProjectDocument): Clip | undefined {
-  return listClips(document).length === 1 ? findFreeTakeClip(document) : undefined;
 }
 
 /** After a failed save, the clip appears only when the user's retry succeeds. */

@@ -1,4 +1,4 @@
-import { convertBarToFrame, convertFrameToBar } from '../../domain/timing';
+import { truncateToBarLine } from '../../domain/timing';
 import type { ProjectTiming } from '../../domain/types';
 
 const MAX_PADDING_SECONDS = 0.05;
@@ -13,13 +13,9 @@ export function findContentEndFrame(
   sourceSampleRate: number,
   timing: ProjectTiming,
 ): number {
-  const wholeBarCount = Math.floor(convertFrameToBar(frameCount, timing));
-  if (wholeBarCount === 0) return frameCount;
-
-  const barLineFrame = convertBarToFrame(wholeBarCount, timing);
   const maxPaddingFrameCount = Math.max(
     Math.round(MAX_PADDING_SECONDS * timing.sampleRate),
     Math.ceil((MAX_PADDING_SOURCE_FRAMES * timing.sampleRate) / sourceSampleRate),
   );
-  return frameCount - barLineFrame <= maxPaddingFrameCount ? barLineFrame : frameCount;
+  return truncateToBarLine(frameCount, maxPaddingFrameCount, timing);
 }

@@ -1,6 +1,7 @@
 import { measureLatencyInSteps, type LatencyMeasurement } from '../../audio/measureLatency';
 import { listBeats } from '../../audio/metronome';
 import { getLatencyRange } from '../../domain/latency';
+import { selectSampleRate } from '../../domain/sampleRate';
 import { convertBarToFrame, convertMsToFrames } from '../../domain/timing';
 import type { OutputRoute } from '../../domain/types';
 import type { EngineContext } from '../context';
@@ -39,7 +40,7 @@ export async function measureRouteLatency(
   control: TaskControl,
 ): Promise<{ route: OutputRoute; measurement: LatencyMeasurement }> {
   const { audioSession, clock } = context.services;
-  const sampleRate = audioSession.getPreferredSampleRate() === 44_100 ? 44_100 : 48_000;
+  const sampleRate = selectSampleRate(audioSession.getPreferredSampleRate());
   const timing = { bpm: CLICKS_PER_MINUTE, beatsPerBar: CALIBRATION_CLICK_COUNT, sampleRate };
   const barFrameCount = convertBarToFrame(1, timing);
   const leadInFrameCount = convertMsToFrames(LEAD_IN_MS, sampleRate);

@@ -1,3 +1,4 @@
+import { concatenateBlocks } from '../../audio/blocks';
 import { clampNumber } from '../../domain/clamp';
 import { AppError } from '../../domain/errors';
 import type { OutputRoute } from '../../domain/types';
@@ -24,16 +25,6 @@ interface LoopbackRecording {
   samples: Float32Array;
   /** The frame of `samples` at which the signal would start with zero latency. */
   signalStartFrame: number;
-}
-
-function concatenateBlocks(blocks: Float32Array[]): Float32Array {
-  const samples = new Float32Array(blocks.reduce((sum, block) => sum + block.length, 0));
-  let frame = 0;
-  for (const block of blocks) {
-    samples.set(block, frame);
-    frame += block.length;
-  }
-  return samples;
 }
 
 /** Plays a signal and records the microphone to memory. Releases both devices before it settles. */
@@ -91,7 +82,7 @@ export async function captureLoopback(
     const failure = await completion.promise;
     if (failure) throw failure.error;
     const signalStartFrame = input.convertOutputToInputFrame(outputStartFrame);
-    return { route, samples: concatenateBlocks(blocks), signalStartFrame };
+    return { route, samples: concatenateBlocks(blocks, Float32Array), signalStartFrame };
   } finally {
     await audioDevice.runExclusive(releaseDevices);
   }

@@ -2,7 +2,7 @@ import { getClipRange } from '../../domain/clip';
 import { listOverlappingClips } from '../../domain/document';
 import { placeClip } from '../../domain/edits/placement';
 import { MIN_TAKE_SECONDS } from '../../domain/limits';
-import { convertBarToFrame, convertFrameToBar, convertMsToFrames } from '../../domain/timing';
+import { convertMsToFrames, truncateToBarLine } from '../../domain/timing';
 import type {
   AudioFile,
   Clip,
@@ -38,12 +38,9 @@ export type TakeRecovery =
 /** The time of Stop is not stored, so a file that ends just after a bar line is taken to end at it. */
 function estimateContentEndFrame(pendingTake: PendingTake, frames: number, timing: ProjectTiming) {
   const { downbeatFrame, recordedBpm } = pendingTake;
-  const wholeBarCount = Math.floor(convertFrameToBar(frames - downbeatFrame, timing));
-  if (wholeBarCount === 0 || recordedBpm === null) return frames;
-  const barLineFrame = downbeatFrame + convertBarToFrame(wholeBarCount, timing);
-  const isPostRoll =
-    frames - barLineFrame <= convertMsToFrames(MAX_POST_ROLL_MS, timing.sampleRate);
-  return isPostRoll ? barLineFrame : frames;
+  if (recordedBpm === null) return frames;
+  const maxPostRollFrames = convertMsToFrames(MAX_POST_ROLL_MS, timing.sampleRate);
+  return downbeatFrame + truncateToBarLine(frames - downbeatFrame, maxPostRollFrames, timing);
 }
 
 function placeClipIfFree(draft: ProjectDocument, clip: Clip): boolean {

@@ -10,8 +10,6 @@ import { saveTake, type TakeResult } from './saveTake';
 import type { TakeCapture } from './takeCapture';
 import type { TakePlan } from './takePlan';
 
-export type { TakeResult };
-
 /** Captured past the end, so that a take which calibration then moves earlier keeps its ending. */
 const POST_ROLL_MS = 160;
 

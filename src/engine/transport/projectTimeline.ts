@@ -1,5 +1,5 @@
 import type { Timeline } from '../../audio/timeline';
-import { getLoopRange } from '../../domain/document';
+import { getLoopRange, isBarInLoopRange } from '../../domain/document';
 import type { Project } from '../../domain/types';
 
 const TIMELINE_FIELDS = [
@@ -20,7 +20,7 @@ export function createTimelineAtPosition(project: Project, barPosition: number):
 
 /** With the loop on, playback from outside it starts at the loop start. */
 export function createPlaybackTimeline(project: Project, barIndex: number): Timeline {
-  const isOutsideLoop = barIndex < project.loopStartBar || barIndex >= project.loopEndBar;
+  const isOutsideLoop = !isBarInLoopRange(project, barIndex);
   const startBar = project.loopEnabled && isOutsideLoop ? project.loopStartBar : barIndex;
   return createTimelineAtPosition(project, startBar);
 }

@@ -1,6 +1,6 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import type { TakeResult } from '../../engine/recording/take';
+import type { TakeResult } from '../../engine/recording/saveTake';
 import { describeSavedTake } from '../messages/describeEdit';
 import { runAction } from '../messages/runAction';
 import { useRootNavigation } from '../navigation/routes';

@@ -3,7 +3,7 @@ import type { Clip } from '../../../domain/types';
 import type { Editor } from '../../../engine/editor/editor';
 import { isLatestPlacement } from '../../../engine/editor/isLatestPlacement';
 import { armNewLayer } from '../../../engine/editor/trackCommands';
-import type { TakeResult } from '../../../engine/recording/take';
+import type { TakeResult } from '../../../engine/recording/saveTake';
 import { describeSavedTake } from '../../messages/describeEdit';
 import { joinSentences } from '../../messages/describeStop';
 import { runAction } from '../../messages/runAction';

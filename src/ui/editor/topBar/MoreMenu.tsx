@@ -5,7 +5,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
-import { findSoleFreeTakeClip } from '../../../engine/freeTake/recordFreeTake';
+import { findSoleFreeTakeClip } from '../../../domain/freeTake';
 import { Menu } from '../../components/Menu';
 import { runAction } from '../../messages/runAction';
 import { ExportSheet } from '../export/ExportSheet';
