@@ -8,8 +8,8 @@ import {
 } from '../storage/audioUsageRepository';
 import { runTransaction } from '../storage/database';
 import type { EngineContext } from './context';
+import { sumByteCounts } from './files/sumByteCounts';
 import { createProgressReporter } from './longTask';
-import { sumByteCounts } from './sumByteCounts';
 
 export interface StorageUsage {
   /** The audio of all projects, including the unused part. */

@@ -1,6 +1,6 @@
 import { listClips } from '../../src/domain/document';
+import { measureRouteLatency } from '../../src/engine/calibration/measureRouteLatency';
 import { selectCell } from '../../src/engine/editor/selectionCommands';
-import { measureRouteLatency } from '../../src/engine/recording/calibration';
 import { readAudioFrames } from '../../src/storage/audioFileReader';
 import { buildAudioFile, buildClip, buildDocument } from '../builders';
 import { openTestSession, type TestSession } from '../engine/engineHarness';

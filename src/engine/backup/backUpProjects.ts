@@ -11,12 +11,13 @@ import {
   createRangedSource,
   createTextSource,
   type ByteSource,
-} from '../export/byteSource';
-import { writeExportFile } from '../export/exportFile';
-import { createFileName } from '../export/fileName';
-import { createZipSource, ZIP_MIME_TYPE, type ZipEntrySource } from '../export/zipSource';
+} from '../files/byteSource';
+import { writeExportFile } from '../files/exportFile';
+import { createFileName } from '../files/fileName';
 import { createProgressReporter, type ReportProgress, type TaskControl } from '../longTask';
 import { recoverPendingTakes } from '../recording/recoverPendingTakes';
+import { ZIP_MIME_TYPE } from '../zip/zipFormat';
+import { createZipSource, type ZipEntrySource } from '../zip/zipSource';
 import { getAudioEntryName, MANIFEST_ENTRY_NAME } from './entryNames';
 import { convertToManifestProject } from './manifestProject';
 import { MANIFEST_FORMAT, MANIFEST_VERSION, type ManifestProject } from './manifestSchema';

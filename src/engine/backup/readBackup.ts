@@ -2,8 +2,10 @@ import { ZodError } from 'zod';
 import type { Steps } from '../../audio/steps';
 import { AppError, type Failure } from '../../domain/errors';
 import { getAudioFileName } from '../../domain/names';
-import type { ByteSource } from '../export/byteSource';
+import type { ByteSource } from '../files/byteSource';
 import { runStepsWithProgress, type ReportProgress } from '../longTask';
+import { listZipEntries, type ZipEntry, type ZipFile } from '../zip/zipDirectory';
+import { openZipEntry } from '../zip/zipEntry';
 import { getAudioEntryName, MANIFEST_ENTRY_NAME } from './entryNames';
 import {
   MANIFEST_VERSION,
@@ -12,8 +14,6 @@ import {
   manifestProjectSchema,
   type ManifestProject,
 } from './manifestSchema';
-import { listZipEntries, type ZipEntry, type ZipFile } from './zipDirectory';
-import { openZipEntry } from './zipEntry';
 
 /** Holds about a million clips. A larger file is not parsed, because it could exhaust memory. */
 const MAX_MANIFEST_BYTE_COUNT = 100_000_000;

@@ -5,7 +5,8 @@ import { listTrackClips } from '../../domain/document';
 import { getAudioFileName } from '../../domain/names';
 import { convertBarToFrame, countFramesInBars } from '../../domain/timing';
 import type { Clip, ProjectDocument, ProjectTiming, Track } from '../../domain/types';
-import { createTextSource } from './byteSource';
+import { createTextSource } from '../files/byteSource';
+import type { ZipEntrySource } from '../zip/zipSource';
 import {
   buildClipXml,
   buildMetadataXml,
@@ -14,7 +15,6 @@ import {
   type TrackLane,
 } from './dawProjectXml';
 import type { WavRenderer } from './wavRenderer';
-import type { ZipEntrySource } from './zipSource';
 
 /** Equal for clips that sound the same wherever they are placed, apart from their edge fades. */
 export function getClipContentKey(clip: Clip): string {

@@ -1,7 +1,7 @@
 import type { PcmFormat } from '../../audio/wav';
 import { countUsedBars, getLoopRange } from '../../domain/document';
 import type { BarRange, ProjectDocument } from '../../domain/types';
-import { ZIP_MIME_TYPE } from './zipSource';
+import { ZIP_MIME_TYPE } from '../zip/zipFormat';
 
 export interface ExportOptions {
   /** As typed by the user. */

@@ -2,20 +2,20 @@ import { listPlaybackSegments } from '../../audio/segments';
 import type { Steps } from '../../audio/steps';
 import type { ProjectDocument } from '../../domain/types';
 import type { FilePath } from '../../services/fileStore';
+import type { ByteSource } from '../files/byteSource';
+import { writeExportFile, type ExportServices } from '../files/exportFile';
+import { createExportFileName } from '../files/fileName';
 import { createProgressReporter, runStepsWithProgress, type TaskControl } from '../longTask';
-import type { ByteSource } from './byteSource';
+import { createZipSource } from '../zip/zipSource';
 import { listDawProjectEntries } from './dawProject';
-import { writeExportFile, type ExportServices } from './exportFile';
 import {
   FILE_TYPE_BY_FORMAT,
   getExportPcmFormat,
   getExportRange,
   type ExportOptions,
 } from './exportOptions';
-import { createExportFileName } from './fileName';
 import { listStemEntries } from './stems';
 import { createWavRenderer, type WavRenderer } from './wavRenderer';
-import { createZipSource } from './zipSource';
 
 const LOWERED_PEAK_DBFS = -1;
 

@@ -2,9 +2,9 @@ import { listPlaybackSegments } from '../../audio/segments';
 import type { Steps } from '../../audio/steps';
 import { listAudibleTracks, listClips } from '../../domain/document';
 import type { BarRange, ProjectDocument, Track } from '../../domain/types';
-import { createFileName } from './fileName';
+import { createFileName } from '../files/fileName';
+import type { ZipEntrySource } from '../zip/zipSource';
 import type { WavRenderer } from './wavRenderer';
-import type { ZipEntrySource } from './zipSource';
 
 export function listStemTracks(document: ProjectDocument): Track[] {
   const usedTrackIds = new Set(listClips(document).map((clip) => clip.trackId));

@@ -10,8 +10,8 @@ import {
 import { convertBarToFrame } from '../../domain/timing';
 import type { BarRange, ProjectTiming } from '../../domain/types';
 import type { FileStore } from '../../services/fileStore';
+import type { ByteSource, WriteBlock } from '../files/byteSource';
 import { createSegmentSource } from '../playback/blockSources';
-import type { ByteSource, WriteBlock } from './byteSource';
 
 /** Short enough that mixing one block of 32 tracks does not delay input on Hermes. */
 const BLOCK_FRAME_COUNT = 16_384;

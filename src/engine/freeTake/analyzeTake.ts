@@ -1,6 +1,6 @@
 import { listBlocks } from '../../audio/blocks';
-import { estimateTempoInSteps, MAX_TEMPO_ANALYSIS_SECONDS } from '../../audio/estimateTempo';
 import { findSoundStartFrame } from '../../audio/soundStart';
+import { estimateTempoInSteps, MAX_TEMPO_ANALYSIS_SECONDS } from '../../audio/tempo/estimateTempo';
 import { clampNumber } from '../../domain/clamp';
 import type { TakeTempo } from '../../domain/edits/takeTempoEdits';
 import type { AudioFile, FrameRange, Peaks } from '../../domain/types';

@@ -4,7 +4,7 @@ import type { DecodedAudio } from '../../services/audioDecoder';
 import type { PickedFile } from '../../services/filePicker';
 import type { FileStore } from '../../services/fileStore';
 import type { Services } from '../../services/services';
-import { assertFreeSpace } from '../freeSpace';
+import { assertFreeSpace } from '../files/freeSpace';
 import { rejectOnAbort } from '../rejectOnAbort';
 
 function assertByteCount(byteCount: number): void {

@@ -8,7 +8,7 @@ import { getFrameByteOffset } from '../../storage/audioFileFormat';
 import { getAudioFilePath, resolveAudioFilePath } from '../../storage/audioFilePaths';
 import type { EngineContext } from '../context';
 import type { Editor, NewAudio } from '../editor/editor';
-import { runFileTask } from '../fileTask';
+import { runFileTask } from '../files/fileTask';
 import type { TaskControl } from '../longTask';
 import { findContentEndFrame } from './codecPadding';
 import { decodePickedFile } from './decodePickedFile';

@@ -7,10 +7,10 @@ import { insertDocument, loadDocument } from '../../storage/documentRepository';
 import { copyPeaks } from '../../storage/peaksRepository';
 import { listProjectNames } from '../../storage/projectRepository';
 import type { EngineContext } from '../context';
-import { runFileTask } from '../fileTask';
+import { runFileTask } from '../files/fileTask';
+import { sumByteCounts } from '../files/sumByteCounts';
 import { createProgressReporter, type ReportProgress, type TaskControl } from '../longTask';
 import { recoverPendingTakes } from '../recording/recoverPendingTakes';
-import { sumByteCounts } from '../sumByteCounts';
 import { copyDocumentWithNewIds, type AudioFileCopy } from './copyDocumentWithNewIds';
 import { runProjectTransaction } from './projectTransaction';
 

@@ -1,12 +1,12 @@
 import { getRouteLatency } from '../../domain/latency';
 import type { Cell, PendingTake } from '../../domain/types';
-import type { EngineContext } from '../context';
-import type { Editor } from '../editor/editor';
 import {
   calibrateFromCountIn,
   type CountInCalibration,
   type TakeConditions,
-} from './countInCalibration';
+} from '../calibration/countInCalibration';
+import type { EngineContext } from '../context';
+import type { Editor } from '../editor/editor';
 import { createMicrophone } from './microphone';
 import { startTake, type Take, type TakeSchedule } from './take';
 import { startTakeCapture, type CaptureFailure } from './takeCapture';

@@ -14,11 +14,11 @@ import { countStoredFrames } from '../../storage/audioFileFormat';
 import { resolveAudioFilePath } from '../../storage/audioFilePaths';
 import { writeAudioFileHeader } from '../../storage/audioFileWriter';
 import { listPendingTakes } from '../../storage/pendingTakeRepository';
-import { computePeaks } from '../computePeaks';
 import type { EngineContext } from '../context';
 import { openEditor } from '../editor/editor';
 import { cleanUpFreeTake } from '../freeTake/recordFreeTake';
 import { createProgressReporter } from '../longTask';
+import { computePeaks } from '../waveform/computePeaks';
 import {
   createTakeAudioFile,
   createTakeClip,

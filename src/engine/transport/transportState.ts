@@ -1,7 +1,7 @@
 import { getSongPosition } from '../../audio/timeline';
 import { getFramesPerBeat } from '../../domain/timing';
+import type { CountInCalibration } from '../calibration/countInCalibration';
 import type { InterruptionReason } from '../playback/audioDevice';
-import type { CountInCalibration } from '../recording/countInCalibration';
 import type { TakeResult } from '../recording/saveTake';
 import type { LiveTake, Take } from '../recording/take';
 import type { CaptureFailure } from '../recording/takeCapture';

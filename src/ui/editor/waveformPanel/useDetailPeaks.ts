@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { clampNumber } from '../../../domain/clamp';
 import { PEAKS_PER_SECOND } from '../../../domain/limits';
 import type { AudioFile } from '../../../domain/types';
-import { readSampleMagnitudes } from '../../../engine/sampleMagnitudes';
+import { readSampleMagnitudes } from '../../../engine/waveform/readSampleMagnitudes';
 import { WAVEFORM_BAR_SPACING } from '../../components/buildWaveformPath';
 import { useEngine } from '../../hooks/useEngine';
 import { runAction } from '../../messages/runAction';

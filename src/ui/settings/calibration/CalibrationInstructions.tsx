@@ -3,7 +3,7 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { StyleSheet, View } from 'react-native';
 import type { OutputRoute } from '../../../domain/types';
-import { CALIBRATION_CLICK_COUNT } from '../../../engine/recording/calibration';
+import { CALIBRATION_CLICK_COUNT } from '../../../engine/calibration/measureRouteLatency';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { StatusView } from '../../components/StatusView';

@@ -1,5 +1,5 @@
 import Mic from 'lucide-react-native/icons/mic';
-import { countPlayedClicks } from '../../../engine/recording/calibration';
+import { countPlayedClicks } from '../../../engine/calibration/measureRouteLatency';
 import { Button } from '../../components/Button';
 import { StatusView } from '../../components/StatusView';
 import { ClickDots } from './ClickDots';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { CALIBRATION_CLICK_COUNT } from '../../../engine/recording/calibration';
+import { CALIBRATION_CLICK_COUNT } from '../../../engine/calibration/measureRouteLatency';
 import { Text } from '../../components/Text';
 import { radii } from '../../theme/metrics';
 import type { ColorName } from '../../theme/theme';

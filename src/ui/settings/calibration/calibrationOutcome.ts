@@ -1,9 +1,9 @@
-import type { LatencyMeasurement } from '../../../audio/measureLatency';
+import type { LatencyMeasurement } from '../../../audio/latency/measureLatency';
 import { AppError } from '../../../domain/errors';
 import type { OutputRoute } from '../../../domain/types';
+import { measureRouteLatency } from '../../../engine/calibration/measureRouteLatency';
 import type { EngineContext } from '../../../engine/context';
 import type { TaskControl } from '../../../engine/longTask';
-import { measureRouteLatency } from '../../../engine/recording/calibration';
 
 export type CalibrationOutcome =
   | (LatencyMeasurement & { route: OutputRoute })

@@ -2,12 +2,10 @@ import { buf as updateCrc32 } from 'crc-32';
 import { Inflate } from 'fflate';
 import { concatenateBlocks } from '../../audio/blocks';
 import { AppError, type Failure } from '../../domain/errors';
-import { createRangedSource, type ByteSource, type WriteBlock } from '../export/byteSource';
-import { STORED_METHOD } from '../export/zipSource';
+import { createRangedSource, type ByteSource, type WriteBlock } from '../files/byteSource';
 import type { ZipEntry, ZipFile } from './zipDirectory';
+import { DEFLATE_METHOD, LOCAL_HEADER_BYTE_COUNT, STORED_METHOD } from './zipFormat';
 
-const DEFLATE_METHOD = 8;
-const LOCAL_HEADER_BYTE_COUNT = 30;
 /** Silence inflates by a factor of 1,000, so only a small input bounds the output of one call. */
 const INFLATE_INPUT_BYTE_COUNT = 256;
 const MIN_INFLATED_BLOCK_BYTE_COUNT = 32_768;

@@ -1,4 +1,4 @@
-import { measureLatencyInSteps, type LatencyMeasurement } from '../../audio/measureLatency';
+import { measureLatencyInSteps, type LatencyMeasurement } from '../../audio/latency/measureLatency';
 import { listBeats } from '../../audio/metronome';
 import { getLatencyRange } from '../../domain/latency';
 import { selectSampleRate } from '../../domain/sampleRate';

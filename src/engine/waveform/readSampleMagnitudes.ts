@@ -1,6 +1,6 @@
-import type { AudioFile, FrameRange } from '../domain/types';
-import type { FileStore } from '../services/fileStore';
-import { readAudioSamples } from '../storage/audioFileReader';
+import type { AudioFile, FrameRange } from '../../domain/types';
+import type { FileStore } from '../../services/fileStore';
+import { readAudioSamples } from '../../storage/audioFileReader';
 
 /** One peak per frame, for a waveform that is zoomed in beyond the stored peaks. */
 export async function readSampleMagnitudes(

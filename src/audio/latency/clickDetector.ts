@@ -1,4 +1,4 @@
-import { synthesizeClick } from './click';
+import { synthesizeClick } from '../click';
 import { BLOCK_FRAME_COUNT, createMatchedFilter, FRAMES_PER_LAG } from './matchedFilter';
 
 /** An arrival with this score is the click. Drums, voices and noise almost never reach it. */

@@ -1,5 +1,5 @@
-import { AppError } from '../domain/errors';
-import type { FileStore } from '../services/fileStore';
+import { AppError } from '../../domain/errors';
+import type { FileStore } from '../../services/fileStore';
 
 /** Left free for the database, so that edits still save after a large file has been written. */
 const RESERVED_BYTE_COUNT = 5_000_000;

@@ -11,8 +11,8 @@ import {
   type BlockScheduler,
   type BlockSource,
 } from '../playback/blockScheduler';
-import type { InputCapture } from './inputCapture';
-import { createMicrophone } from './microphone';
+import type { InputCapture } from '../recording/inputCapture';
+import { createMicrophone } from '../recording/microphone';
 
 interface LoopbackSignal {
   source: BlockSource;

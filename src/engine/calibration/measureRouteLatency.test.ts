@@ -1,6 +1,6 @@
 import { NO_HELD_RESOURCES, openRecordingSession } from '../../../test/engine/recordingHarness';
 import { TaskCancelledError } from '../longTask';
-import { CALIBRATION_CLICK_COUNT, measureRouteLatency } from './calibration';
+import { CALIBRATION_CLICK_COUNT, measureRouteLatency } from './measureRouteLatency';
 
 async function setUpCalibration(hardware = {}) {
   const session = await openRecordingSession();

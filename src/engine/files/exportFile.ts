@@ -1,8 +1,8 @@
 import type { FilePath, FileStore } from '../../services/fileStore';
 import type { Services } from '../../services/services';
-import { runFileTask } from '../fileTask';
 import type { ReportProgress } from '../longTask';
 import type { ByteSource } from './byteSource';
+import { runFileTask } from './fileTask';
 
 export type ExportServices = Pick<Services, 'clock' | 'createId' | 'fileStore' | 'keepAwake'>;
 

@@ -1,13 +1,13 @@
-import { roundToTenth } from '../domain/numbers';
-import type { Steps } from './steps';
-import { findAttackSeconds } from './tempo/attack';
-import { computeAutocorrelation } from './tempo/autocorrelation';
-import { findBpm } from './tempo/bpm';
-import { decimateSignal } from './tempo/decimate';
-import { findDownbeatHop } from './tempo/downbeat';
-import { computeOnsetEnvelope } from './tempo/onsetEnvelope';
-import { computeSpectrogram } from './tempo/spectrogram';
-import { isStationary } from './tempo/stationarity';
+import { roundToTenth } from '../../domain/numbers';
+import type { Steps } from '../steps';
+import { findAttackSeconds } from './attack';
+import { computeAutocorrelation } from './autocorrelation';
+import { findBpm } from './bpm';
+import { decimateSignal } from './decimate';
+import { findDownbeatHop } from './downbeat';
+import { computeOnsetEnvelope } from './onsetEnvelope';
+import { computeSpectrogram } from './spectrogram';
+import { isStationary } from './stationarity';
 
 /** Audio after this time does not affect the estimate. */
 export const MAX_TEMPO_ANALYSIS_SECONDS = 30;

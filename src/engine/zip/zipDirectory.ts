@@ -2,15 +2,14 @@ import { strFromU8 } from 'fflate';
 import type { Steps } from '../../audio/steps';
 import { AppError } from '../../domain/errors';
 import { runStepsWithProgress, type ReportProgress } from '../longTask';
+import { DIRECTORY_RECORD_BYTE_COUNT, END_RECORD_BYTE_COUNT } from './zipFormat';
 
 // fflate's streaming Unzip finds entries by searching for signatures, which audio can contain.
 // The libraries that read the central directory instead need Node or do not run on Hermes.
 
 const END_RECORD_SIGNATURE = 0x06054b50;
-const END_RECORD_BYTE_COUNT = 22;
 const MAX_COMMENT_BYTE_COUNT = 0xffff;
 const DIRECTORY_RECORD_SIGNATURE = 0x02014b50;
-const DIRECTORY_RECORD_BYTE_COUNT = 46;
 const MAX_DIRECTORY_BYTE_COUNT = 32_000_000;
 /** The value of a 32-bit field whose real value is in a Zip64 record. */
 const ZIP64_MARKER = 0xffffffff;

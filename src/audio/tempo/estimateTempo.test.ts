@@ -1,9 +1,9 @@
-import { runSteps } from '../../test/runSteps';
-import { applyBandPass } from '../../test/signals/bandPass';
-import { synthesizeDrumHits, synthesizeDrumPattern } from '../../test/signals/drumPattern';
-import { addSignal } from '../../test/signals/signalMath';
-import { synthesizeSineWave } from '../../test/signals/sineWave';
-import { synthesizeWhiteNoise } from '../../test/signals/whiteNoise';
+import { runSteps } from '../../../test/runSteps';
+import { applyBandPass } from '../../../test/signals/bandPass';
+import { synthesizeDrumHits, synthesizeDrumPattern } from '../../../test/signals/drumPattern';
+import { addSignal } from '../../../test/signals/signalMath';
+import { synthesizeSineWave } from '../../../test/signals/sineWave';
+import { synthesizeWhiteNoise } from '../../../test/signals/whiteNoise';
 import { estimateTempoInSteps, MAX_TEMPO_ANALYSIS_SECONDS } from './estimateTempo';
 
 const SAMPLE_RATE = 16_000;

@@ -1,6 +1,6 @@
-import type { Services } from '../services/services';
+import type { Services } from '../../services/services';
+import { TaskCancelledError } from '../longTask';
 import { assertFreeSpace } from './freeSpace';
-import { TaskCancelledError } from './longTask';
 
 interface FileTask<Result> {
   /** The total size of the files. */

@@ -1,10 +1,10 @@
-import { listBlocks } from '../audio/blocks';
-import { FULL_SCALE_16_BIT } from '../audio/pcm';
-import { createPeakAccumulator } from '../audio/peaks';
-import type { AudioFile, Peaks } from '../domain/types';
-import type { FileStore } from '../services/fileStore';
-import { readAudioFrames } from '../storage/audioFileReader';
-import type { ReportProgress } from './longTask';
+import { listBlocks } from '../../audio/blocks';
+import { FULL_SCALE_16_BIT } from '../../audio/pcm';
+import { createPeakAccumulator } from '../../audio/peaks';
+import type { AudioFile, Peaks } from '../../domain/types';
+import type { FileStore } from '../../services/fileStore';
+import { readAudioFrames } from '../../storage/audioFileReader';
+import type { ReportProgress } from '../longTask';
 
 /** Reads the stored file one second at a time. */
 export async function computePeaks(

@@ -1,7 +1,7 @@
-import type { LatencyRange } from '../domain/latency';
-import { roundToTenth } from '../domain/numbers';
+import type { LatencyRange } from '../../domain/latency';
+import { roundToTenth } from '../../domain/numbers';
+import type { Steps } from '../steps';
 import { type Arrival, type ClickDetector, createClickDetector } from './clickDetector';
-import type { Steps } from './steps';
 
 /** Latencies agree when the largest exceeds the smallest by at most this much. */
 const MAX_SPREAD_MS = 2;

@@ -1,4 +1,4 @@
-import { sumByteCounts } from '../sumByteCounts';
+import { sumByteCounts } from './sumByteCounts';
 
 /** Bounds each read and write of a file that is copied without decoding. */
 const COPY_BLOCK_BYTE_COUNT = 131_072;

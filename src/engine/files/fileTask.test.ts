@@ -1,11 +1,11 @@
-import { buildClip, buildDocument } from '../../test/builders';
-import { startExportHarness } from '../../test/engine/exportHarness';
-import { matchFailure } from '../../test/matchFailure';
-import { encodeWav } from '../../test/wav';
-import { openEditor } from './editor/editor';
-import { importAudio } from './import/importAudio';
-import { duplicateProject } from './projects/duplicateProject';
-import { loadProjectSound } from './projects/projectSound';
+import { buildClip, buildDocument } from '../../../test/builders';
+import { startExportHarness } from '../../../test/engine/exportHarness';
+import { matchFailure } from '../../../test/matchFailure';
+import { encodeWav } from '../../../test/wav';
+import { openEditor } from '../editor/editor';
+import { importAudio } from '../import/importAudio';
+import { duplicateProject } from '../projects/duplicateProject';
+import { loadProjectSound } from '../projects/projectSound';
 
 const document = buildDocument({ barCount: 4, clips: [buildClip()] });
 

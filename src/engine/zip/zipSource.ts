@@ -2,14 +2,17 @@ import { buf as updateCrc32 } from 'crc-32';
 import { strToU8, Zip, type ZipInputFile } from 'fflate';
 import { AppError } from '../../domain/errors';
 import { MAX_ARCHIVE_BYTES } from '../../domain/limits';
-import type { ByteSource, WriteBlock } from './byteSource';
+import type { ByteSource, WriteBlock } from '../files/byteSource';
+import {
+  DATA_DESCRIPTOR_BYTE_COUNT,
+  DIRECTORY_RECORD_BYTE_COUNT,
+  END_RECORD_BYTE_COUNT,
+  LOCAL_HEADER_BYTE_COUNT,
+  STORED_METHOD,
+} from './zipFormat';
 
-export const ZIP_MIME_TYPE = 'application/zip';
-export const STORED_METHOD = 0;
-
-/** The local header, the data descriptor and the central directory record, without the name. */
-const ENTRY_OVERHEAD_BYTE_COUNT = 30 + 16 + 46;
-const END_RECORD_BYTE_COUNT = 22;
+const ENTRY_OVERHEAD_BYTE_COUNT =
+  LOCAL_HEADER_BYTE_COUNT + DATA_DESCRIPTOR_BYTE_COUNT + DIRECTORY_RECORD_BYTE_COUNT;
 
 export interface ZipEntrySource {
   name: string;
