@@ -73,7 +73,7 @@ it('replaces its context when opened at another sample rate', async () => {
 
 it('rejects with audioOutputUnavailable when the context does not resume', async () => {
   const context = createFakeAudioContext(48000);
-  context.resume = () => Promise.reject(new Error('failed to resume audio context.'));
+  context.resume = () => Promise.reject(new Error('Failed to resume audio context.'));
   const output = createAudioOutput({ createContext: () => context, biasFrames: 0 });
 
   const result = output.open(48000);

@@ -71,6 +71,14 @@ describe('withLocalCopy', () => {
     expect(fileStore.deleteDirectory).toHaveBeenCalledWith('cache/unique');
   });
 
+  it('returns the result when the copy cannot be deleted', async () => {
+    const { filePicker, fileStore } = createFixture();
+    fileStore.deleteDirectory.mockRejectedValue(new Error('delete failed'));
+    const file = await filePicker.pickFile('zip');
+
+    expect(await file.withLocalCopy(async () => 'restored')).toBe('restored');
+  });
+
   it('rejects when the copy resolves with an error status', async () => {
     const { filePicker, picker } = createFixture();
     picker.keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'No space left' }]);

@@ -50,7 +50,8 @@ export function createFilePicker(options: FilePickerOptions): FilePicker {
           try {
             return await readCopy(`${directoryPath}/${LOCAL_COPY_NAME}`);
           } finally {
-            await fileStore.deleteDirectory(directoryPath);
+            // A copy that stays in the cache must not turn a finished restore into a failure.
+            await Promise.allSettled([fileStore.deleteDirectory(directoryPath)]);
           }
         },
       };

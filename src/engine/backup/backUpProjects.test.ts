@@ -57,6 +57,18 @@ it.each([
   expect(await services.fileStore.listFiles('cache/backups')).toEqual([]);
 });
 
+it('reports a saved backup when its cached copy cannot be deleted', async () => {
+  const { engine, services } = await startExportHarness([document]);
+  services.filePicker.saveFile = async () => {
+    services.fileStore.deleteDirectory = () => Promise.reject(new Error('delete failed'));
+    return 'saved';
+  };
+
+  const result = await backUpProjects(engine, ['project-1']);
+
+  expect(result.status).toBe('saved');
+});
+
 it('names the audio that is missing from the backup', async () => {
   const { engine, services } = await startExportHarness([document]);
   await services.fileStore.deleteFile(`documents/${document.audioFiles['audio-1'].path}`);

@@ -115,6 +115,7 @@ export async function backUpProjects(
   } catch (cause) {
     throw new AppError({ code: 'backupSaveFailed' }, `failed to save path ${path}`, { cause });
   } finally {
-    await fileStore.deleteDirectory(BACKUP_DIRECTORY_PATH);
+    // If this fails, the next backup deletes the copy.
+    await Promise.allSettled([fileStore.deleteDirectory(BACKUP_DIRECTORY_PATH)]);
   }
 }
