@@ -14,7 +14,7 @@ import type { ByteSource, WriteBlock } from '../files/byteSource';
 import { createSegmentSource } from '../playback/blockSources';
 
 /** Short enough that mixing one block of 32 tracks does not delay input on Hermes. */
-const BLOCK_FRAME_COUNT = 16_384;
+const BLOCK_FRAME_COUNT = 32_768;
 
 interface WavRendererOptions {
   timing: ProjectTiming;
