@@ -1,10 +1,10 @@
-import { runSteps } from '../../../test/runSteps';
 import { applyBandPass } from '../../../test/signals/bandPass';
 import { PERCUSSION_MODELS, synthesizePercussion } from '../../../test/signals/percussion';
 import { addSignal, computeRms } from '../../../test/signals/signalMath';
 import { synthesizeSineWave } from '../../../test/signals/sineWave';
 import { synthesizeWhiteNoise } from '../../../test/signals/whiteNoise';
 import { synthesizeClick } from '../click';
+import { runSteps } from '../steps';
 import { measureLatencyInSteps } from './measureLatency';
 
 function measureLatency(request) {

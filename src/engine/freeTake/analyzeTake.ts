@@ -1,6 +1,6 @@
 import { listBlocks } from '../../audio/blocks';
 import { findSoundStartFrame } from '../../audio/soundStart';
-import { estimateTempoInSteps, MAX_TEMPO_ANALYSIS_SECONDS } from '../../audio/tempo/estimateTempo';
+import { estimateTempoInSteps, MAX_TEMPO_ANALYSIS_SECONDS } from '../../audio/estimateTempo';
 import { clampNumber } from '../../domain/clamp';
 import type { TakeTempo } from '../../domain/edits/takeTempoEdits';
 import type { AudioFile, FrameRange, Peaks } from '../../domain/types';

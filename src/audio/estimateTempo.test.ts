@@ -1,19 +1,14 @@
-import { runSteps } from '../../../test/runSteps';
-import { applyBandPass } from '../../../test/signals/bandPass';
-import { synthesizeDrumHits, synthesizeDrumPattern } from '../../../test/signals/drumPattern';
-import { addSignal } from '../../../test/signals/signalMath';
-import { synthesizeSineWave } from '../../../test/signals/sineWave';
-import { synthesizeWhiteNoise } from '../../../test/signals/whiteNoise';
-import { estimateTempoInSteps, MAX_TEMPO_ANALYSIS_SECONDS } from './estimateTempo';
+import { applyBandPass } from '../../test/signals/bandPass';
+import { synthesizeDrumHits, synthesizeDrumPattern } from '../../test/signals/drumPattern';
+import { addSignal } from '../../test/signals/signalMath';
+import { synthesizeSineWave } from '../../test/signals/sineWave';
+import { synthesizeWhiteNoise } from '../../test/signals/whiteNoise';
+import { estimateTempo, estimateTempoInSteps, MAX_TEMPO_ANALYSIS_SECONDS } from './estimateTempo';
 
 const SAMPLE_RATE = 16_000;
 const STEADY_SECONDS = 6;
 const STEADY_FRAME_COUNT = STEADY_SECONDS * SAMPLE_RATE;
 const SHORT_PATTERN = { bpm: 97.3, sampleRate: SAMPLE_RATE, barCount: 4 };
-
-function estimateTempo(samples, sampleRate) {
-  return runSteps(estimateTempoInSteps(samples, sampleRate));
-}
 
 function getDownbeatErrorMs(estimate, expectedSeconds, sampleRate = SAMPLE_RATE) {
   return 1000 * Math.abs(estimate.downbeatFrame / sampleRate - expectedSeconds);

@@ -1,13 +1,13 @@
-import { roundToTenth } from '../../domain/numbers';
-import type { Steps } from '../steps';
-import { findAttackSeconds } from './attack';
-import { computeAutocorrelation } from './autocorrelation';
-import { findBpm } from './bpm';
-import { decimateSignal } from './decimate';
-import { findDownbeatHop } from './downbeat';
-import { computeOnsetEnvelope } from './onsetEnvelope';
-import { computeSpectrogram } from './spectrogram';
-import { isStationary } from './stationarity';
+import { roundToTenth } from '../domain/numbers';
+import { runSteps, type Steps } from './steps';
+import { findAttackSeconds } from './tempo/attack';
+import { computeAutocorrelation } from './tempo/autocorrelation';
+import { findBpm } from './tempo/bpm';
+import { decimateSignal } from './tempo/decimate';
+import { findDownbeatHop } from './tempo/downbeat';
+import { computeOnsetEnvelope } from './tempo/onsetEnvelope';
+import { computeSpectrogram } from './tempo/spectrogram';
+import { isStationary } from './tempo/stationarity';
 
 /** Audio after this time does not affect the estimate. */
 export const MAX_TEMPO_ANALYSIS_SECONDS = 30;
@@ -21,6 +21,11 @@ interface TempoEstimate {
 }
 
 /** Returns null when `samples` is too short or has no steady pulse. */
+export function estimateTempo(samples: Float32Array, sampleRate: number): TempoEstimate | null {
+  return runSteps(estimateTempoInSteps(samples, sampleRate));
+}
+
+/** `estimateTempo` in short slices, for a caller that must not block input. */
 export function* estimateTempoInSteps(
   samples: Float32Array,
   sampleRate: number,
