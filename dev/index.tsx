@@ -1,6 +1,6 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 import { App } from '../src/App';
 import { PhoneFrame } from './PhoneFrame';
 import { createPreviewServices } from './services/createPreviewServices';
@@ -9,6 +9,9 @@ import { createPreviewServices } from './services/createPreviewServices';
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
+
+// react-native-web lacks this function, which moves a phone's screen reader.
+AccessibilityInfo.sendAccessibilityEvent = () => undefined;
 
 // A browser scrolls a clipped view to show a focused child, which a phone never does. That would
 // separate the grid's headers from its lanes, or lift a sheet off the bottom edge.

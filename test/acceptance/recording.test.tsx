@@ -149,7 +149,7 @@ describe('Record a clip', () => {
 
     await recordTake(services, 1.6);
 
-    expect(announce.mock.calls).toEqual([['Recording'], ['Take 1 saved']]);
+    expect(announce.mock.calls).toEqual([['Recording'], ['Take 1 saved. New layer button']]);
   });
 });
 

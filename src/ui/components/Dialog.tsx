@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type Text as NativeText } from 'react-native';
 import { Dialog as PaperDialog } from 'react-native-paper';
+import { useAccessibilityFocus } from '../accessibility/useAccessibilityFocus';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii } from '../theme/metrics';
 import { Fade } from './Fade';
@@ -25,6 +26,7 @@ export function Dialog({
   children,
 }: DialogProps) {
   const styles = useStyles();
+  const titleRef = useAccessibilityFocus<NativeText>();
   return (
     <Overlay label={title} isClosing={overlay.isClosing} onDismiss={overlay.close}>
       <Fade isVisible={!overlay.isClosing} style={StyleSheet.absoluteFill}>
@@ -41,7 +43,7 @@ export function Dialog({
               alwaysBounceVertical={false}
               contentContainerStyle={styles.body}
             >
-              <Text role="heading" variant="sheetTitle">
+              <Text ref={titleRef} role="heading" variant="sheetTitle">
                 {title}
               </Text>
               {children}

@@ -2,6 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useAccessibilityFocus } from '../accessibility/useAccessibilityFocus';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii } from '../theme/metrics';
 import { Fade } from './Fade';
@@ -14,25 +15,27 @@ import { useOverlay } from './useOverlay';
 
 const SCREEN_MARGIN = 12;
 
+interface PopupPosition {
+  marginTop: number;
+  marginRight: number;
+}
+
 interface MenuProps {
   /** The button's accessibility label. */
   label: string;
   /** An item's `onPress` runs after the menu has closed. */
   items: readonly ActionItem[];
-  isDisabled?: boolean;
 }
 
 /**
  * An ellipsis button and the menu that opens below it. Paper's own popup does not report when it
  * has closed, and passes Android's Back on to the navigator.
  */
-export function Menu({ label, items, isDisabled }: MenuProps) {
-  const styles = useStyles();
+export function Menu({ label, items }: MenuProps) {
   const frame = useSafeAreaFrame();
   const anchorRef = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
-  const [position, setPosition] = useState<{ marginTop: number; marginRight: number }>();
-  const overlay = useOverlay(() => setIsOpen(false));
+  const [position, setPosition] = useState<PopupPosition>();
 
   function openMenu() {
     anchorRef.current?.measure((_left, _top, width, height, pageX, pageY) => {
@@ -46,26 +49,40 @@ export function Menu({ label, items, isDisabled }: MenuProps) {
 
   return (
     <View ref={anchorRef} collapsable={false}>
-      <IconButton icon={Ellipsis} label={label} isDisabled={isDisabled} onPress={openMenu} />
-      {isOpen && (
-        <Overlay label="Menu" isClosing={overlay.isClosing} onDismiss={overlay.close}>
-          <Pressable
-            role="button"
-            aria-label="Close menu"
-            onPress={overlay.close}
-            style={styles.backdrop}
-          />
-          <Fade
-            isVisible={position !== undefined && !overlay.isClosing}
-            style={[styles.popup, position]}
-          >
-            <ScrollView alwaysBounceVertical={false}>
-              <MenuItems items={items} overlay={overlay} />
-            </ScrollView>
-          </Fade>
-        </Overlay>
-      )}
+      <IconButton icon={Ellipsis} label={label} onPress={openMenu} />
+      {isOpen && <MenuPopup items={items} position={position} onClose={() => setIsOpen(false)} />}
     </View>
+  );
+}
+
+interface MenuPopupProps extends Pick<MenuProps, 'items'> {
+  /** Undefined until the button has been measured. */
+  position: PopupPosition | undefined;
+  onClose: () => void;
+}
+
+function MenuPopup({ items, position, onClose }: MenuPopupProps) {
+  const styles = useStyles();
+  const overlay = useOverlay(onClose);
+  const firstItemRef = useAccessibilityFocus<View>();
+
+  return (
+    <Overlay label="Menu" isClosing={overlay.isClosing} onDismiss={overlay.close}>
+      <Pressable
+        role="button"
+        aria-label="Close menu"
+        onPress={overlay.close}
+        style={styles.backdrop}
+      />
+      <Fade
+        isVisible={position !== undefined && !overlay.isClosing}
+        style={[styles.popup, position]}
+      >
+        <ScrollView alwaysBounceVertical={false}>
+          <MenuItems items={items} overlay={overlay} firstItemRef={firstItemRef} />
+        </ScrollView>
+      </Fade>
+    </Overlay>
   );
 }
 

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/useTheme';
 import { Text } from './Text';
@@ -8,17 +9,19 @@ import type { OverlayController } from './useOverlay';
 interface MenuItemsProps {
   items: readonly ActionItem[];
   overlay: OverlayController;
+  firstItemRef?: Ref<View>;
 }
 
-export function MenuItems({ items, overlay }: MenuItemsProps) {
+export function MenuItems({ items, overlay, firstItemRef }: MenuItemsProps) {
   const { colors } = useTheme();
   return (
     <View role="menu">
-      {items.map(({ icon: Icon, label, onPress, isDestructive, isDisabled }) => {
+      {items.map(({ icon: Icon, label, onPress, isDestructive, isDisabled }, itemIndex) => {
         const color = isDestructive ? 'record' : 'text';
         return (
           <Touchable
             key={label}
+            ref={itemIndex === 0 ? firstItemRef : undefined}
             role="menuitem"
             aria-label={label}
             isDisabled={isDisabled}

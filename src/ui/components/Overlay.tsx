@@ -1,11 +1,12 @@
-import { useContext, useEffect, useLayoutEffect, type PropsWithChildren } from 'react';
+import { useLayoutEffect, type PropsWithChildren } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { getAccessibilityHiddenProps } from '../accessibility/accessibilityProps';
 import { useBackPress } from '../hooks/useBackPress';
 import { useToastCover } from '../toast/useToastCover';
-import { AddOverlayCountContext } from './OverlayHost';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useInitialKeyboardOverlap } from './useInitialKeyboardOverlap';
+import { useOverlayStack } from './useOverlayStack';
 
 interface OverlayProps extends PropsWithChildren {
   label: string;
@@ -16,17 +17,12 @@ interface OverlayProps extends PropsWithChildren {
 
 /** The modal layer of a sheet, a dialog or a menu. It fills the space above the keyboard. */
 export function Overlay({ label, isClosing, onDismiss, children }: OverlayProps) {
-  const addOverlayCount = useContext(AddOverlayCountContext);
+  const { isCovered } = useOverlayStack();
   const marginBottom = useInitialKeyboardOverlap();
   const guardProps = useDoubleTapGuard(isClosing);
 
   // Blurs an input behind the overlay before the portal mounts one that has `autoFocus`.
   useLayoutEffect(() => Keyboard.dismiss(), []);
-
-  useEffect(() => {
-    addOverlayCount?.(1);
-    return () => addOverlayCount?.(-1);
-  }, [addOverlayCount]);
 
   useBackPress(onDismiss);
   useToastCover();
@@ -37,6 +33,7 @@ export function Overlay({ label, isClosing, onDismiss, children }: OverlayProps)
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
           {...guardProps}
+          {...getAccessibilityHiddenProps(isCovered)}
           collapsable={false}
           role="dialog"
           aria-modal

@@ -1,33 +1,29 @@
-import { createContext, useReducer, type PropsWithChildren } from 'react';
+import { useMemo, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-
-export const AddOverlayCountContext = createContext<((deltaCount: number) => void) | null>(null);
+import { getAccessibilityHiddenProps } from '../accessibility/accessibilityProps';
+import { OverlayStackProvider } from './useOverlayStack';
 
 /**
  * Draws the sheets, dialogs and menus of its descendants. Their content receives the contexts above
  * the nearest host, so a screen that provides a context puts a host of its own inside the provider.
  */
 export function OverlayHost({ children }: PropsWithChildren) {
-  const [overlayCount, addOverlayCount] = useReducer(
-    (count: number, deltaCount: number) => count + deltaCount,
-    0,
-  );
-  const isCovered = overlayCount > 0;
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
+  const stack = useMemo(() => ({ overlayIds, setOverlayIds }), [overlayIds]);
 
   return (
-    <AddOverlayCountContext value={addOverlayCount}>
+    <OverlayStackProvider value={stack}>
       <Portal.Host>
         <View
           collapsable={false}
-          accessibilityElementsHidden={isCovered}
-          importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+          {...getAccessibilityHiddenProps(overlayIds.length > 0)}
           style={styles.content}
         >
           {children}
         </View>
       </Portal.Host>
-    </AddOverlayCountContext>
+    </OverlayStackProvider>
   );
 }
 

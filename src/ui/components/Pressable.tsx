@@ -1,10 +1,13 @@
+import type { Ref } from 'react';
 import {
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
+  type View,
 } from 'react-native';
 
 export interface PressableProps extends NativePressableProps {
   onPress: () => void;
+  ref?: Ref<View>;
 }
 
 /**

@@ -1,6 +1,7 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type Text as NativeText } from 'react-native';
+import { useAccessibilityFocus } from '../accessibility/useAccessibilityFocus';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { Text } from './Text';
 import { useBottomPadding } from './useBottomPadding';
@@ -27,6 +28,7 @@ export function SheetContent({
   onHeightChange,
 }: SheetContentProps & { isOverflowing: boolean; onHeightChange: (height: number) => void }) {
   const styles = useStyles();
+  const titleRef = useAccessibilityFocus<NativeText>();
   const paddingBottom = useBottomPadding();
   const { scrollViewRef, contentRef, handleViewportLayout } = useFocusedInputScroll();
   const [bodyHeight, setBodyHeight] = useState(0);
@@ -47,7 +49,13 @@ export function SheetContent({
           >
             <View style={styles.header}>
               <View style={styles.titleRow}>
-                <Text role="heading" variant="sheetTitle" numberOfLines={2} style={styles.title}>
+                <Text
+                  ref={titleRef}
+                  role="heading"
+                  variant="sheetTitle"
+                  numberOfLines={2}
+                  style={styles.title}
+                >
                   {title}
                 </Text>
                 <View style={styles.trailing}>{trailing}</View>

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, View, type Text as NativeText } from 'react-native';
 import { useTheme } from '../theme/useTheme';
 import { Text } from './Text';
 import type { IconComponent } from './types';
@@ -18,6 +18,7 @@ interface StatusViewProps extends PropsWithChildren {
   /** Drawn above the title: a large number, or an illustration instead of `icon`. */
   figure?: ReactNode;
   title: string;
+  titleRef?: Ref<NativeText>;
   message: string;
   /** Buttons, stacked at the bottom. */
   actions?: ReactNode;
@@ -29,6 +30,7 @@ export function StatusView({
   tone = 'neutral',
   figure,
   title,
+  titleRef,
   message,
   actions,
   children,
@@ -44,7 +46,7 @@ export function StatusView({
           </View>
         )}
         {figure}
-        <Text role="heading" variant="headline" isCentered>
+        <Text ref={titleRef} role="heading" variant="headline" isCentered>
           {title}
         </Text>
         <Text variant="bodyLarge" color="textMuted" isCentered>

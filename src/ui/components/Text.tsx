@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../theme/theme';
 import { fontFamilies, MAX_FONT_SCALE, typography } from '../theme/typography';
@@ -11,6 +12,7 @@ interface TextProps extends NativeTextProps {
   /** Gives all digits one width, so that a changing number does not move. */
   isTabular?: boolean;
   isCentered?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({

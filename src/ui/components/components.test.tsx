@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import Share from 'lucide-react-native/icons/share';
 import { createContext, useContext } from 'react';
-import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 import { finishTransition, renderUi } from '../../../test/ui/renderUi';
 import { AppError } from '../../domain/errors';
 import { runAction } from '../messages/runAction';
@@ -88,6 +88,27 @@ describe('Sheet', () => {
     );
 
     expect(screen.queryByText('Projects')).toBeNull();
+  });
+
+  it('is hidden from screen readers under a later overlay', async () => {
+    await renderUi(
+      <>
+        <TrimSheet onClose={jest.fn()} />
+        <TrimSheet onClose={jest.fn()} title="Export" />
+      </>,
+    );
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Export');
+  });
+
+  it("moves a screen reader's focus to its title", async () => {
+    const sendEvent = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+    await renderUi(<TrimSheet onClose={jest.fn()} />);
+
+    await finishTransition();
+
+    const [element, eventType] = sendEvent.mock.lastCall;
+    expect([element.props.children, eventType]).toEqual(['Trim', 'focus']);
   });
 
   it('gives its children the contexts above the nearest OverlayHost', async () => {

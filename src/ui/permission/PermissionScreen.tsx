@@ -2,7 +2,8 @@ import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type Text } from 'react-native';
+import { useAccessibilityFocus } from '../accessibility/useAccessibilityFocus';
 import { Button } from '../components/Button';
 import { Fade } from '../components/Fade';
 import { IconButton } from '../components/IconButton';
@@ -38,6 +39,7 @@ interface PermissionScreenProps {
 export function PermissionScreen({ isInitiallyDenied, onResult, onClose }: PermissionScreenProps) {
   const { appLifecycle, audioSession } = useEngine().services;
   const overlay = useOverlay(onClose);
+  const titleRef = useAccessibilityFocus<Text>();
   const [isDenied, setIsDenied] = useState(isInitiallyDenied);
 
   const grantAccess = () => overlay.closeAndRun(() => onResult(true));
@@ -79,6 +81,7 @@ export function PermissionScreen({ isInitiallyDenied, onResult, onClose }: Permi
           <StatusView
             {...(isDenied ? DENIED_STATUS : UNDETERMINED_STATUS)}
             title={TITLE}
+            titleRef={titleRef}
             actions={actions}
           />
         </Screen>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { renderUi } from '../../../test/ui/renderUi';
 import { hideTaggedToast, showToast } from './showToast';
 
@@ -13,6 +14,16 @@ it('runs a pressed action', () => {
   fireEvent.press(screen.getByText('Undo'));
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it('announces the actions after the message', () => {
+  const actions = [{ label: 'Share again', onPress: jest.fn() }];
+
+  act(() => showToast({ message: 'Saved', actions }));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Saved. Share again button',
+  );
 });
 
 it('removes the toast after its timeout', () => {

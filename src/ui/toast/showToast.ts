@@ -27,15 +27,20 @@ export function getToastStack(): readonly ToastOptions[] {
   return toastStack;
 }
 
+function getAnnouncement({ message, advice, actions = [] }: ToastOptions): string {
+  const actionTexts = actions.map(({ label }) => `${label} button`);
+  return [message, advice, ...actionTexts].filter(Boolean).join('. ');
+}
+
 function displayToast(toast: ToastOptions): void {
-  const { message, advice, actions = [], isPersistent = false, isError = false } = toast;
+  const { actions = [], isPersistent = false, isError = false } = toast;
   Toast.show({
     props: toast,
     autoHide: !isPersistent,
     visibilityTime: isError || actions.length > 0 ? LONG_DURATION_MS : SHORT_DURATION_MS,
     onHide: () => removeToast(toast),
   });
-  AccessibilityInfo.announceForAccessibility(advice ? `${message}. ${advice}` : message);
+  AccessibilityInfo.announceForAccessibility(getAnnouncement(toast));
 }
 
 function removeToast(toast: ToastOptions | undefined): void {
