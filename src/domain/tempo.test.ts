@@ -47,3 +47,7 @@ describe('tap tempo', () => {
     expect(getBpmAfterTaps([0, 0.1])).toBe(300);
   });
 });
+
+it('starts a new tap series at a time before the last tap', () => {
+  expect(appendTap([100, 100.5], 3)).toEqual([3]);
+});

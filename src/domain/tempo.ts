@@ -24,7 +24,9 @@ export function parseBpm(text: string): number {
 /** Returns the taps that still count. A result of one tap starts a new series. */
 export function appendTap(tapTimesSeconds: number[], nowSeconds: number): number[] {
   const lastTapSeconds = tapTimesSeconds.at(-1) ?? -Infinity;
-  if (nowSeconds - lastTapSeconds > TAP_RESET_SECONDS) return [nowSeconds];
+  const intervalSeconds = nowSeconds - lastTapSeconds;
+  // A touch and a screen reader's press are timed by clocks with different origins.
+  if (intervalSeconds < 0 || intervalSeconds > TAP_RESET_SECONDS) return [nowSeconds];
   return [...tapTimesSeconds.slice(-TAP_INTERVAL_COUNT), nowSeconds];
 }
 

@@ -44,6 +44,19 @@ describe('Tap tempo', () => {
     expect(screen.getByLabelText('BPM')).toHaveDisplayValue('60');
   });
 
+  it('times a tap by its touch and not by its release', async () => {
+    const services = await openEmptyProject();
+    const button = screen.getByLabelText('Tap tempo');
+
+    for (const timestamp of [7000, 7750]) {
+      await fireEventAsync(button, 'pressIn', { nativeEvent: { timestamp } });
+      await advanceAudioTime(services, 1);
+      await fireEventAsync.press(button);
+    }
+
+    expect(screen.getByLabelText('BPM')).toHaveDisplayValue('80');
+  });
+
   it('marks each tap with a haptic', async () => {
     const services = await openEmptyProject();
 

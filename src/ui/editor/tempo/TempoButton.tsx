@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -11,6 +11,7 @@ interface TempoButtonProps {
   hint?: string;
   isSuggested?: boolean;
   isDisabled?: boolean;
+  onPressIn?: (event: GestureResponderEvent) => void;
   onPress: () => void;
 }
 
@@ -19,16 +20,14 @@ export function TempoButton({
   label,
   hint,
   isSuggested,
-  isDisabled,
-  onPress,
+  ...touchableProps
 }: TempoButtonProps) {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       accessibilityHint={hint}
-      isDisabled={isDisabled}
-      onPress={onPress}
+      {...touchableProps}
       style={styles.touchArea}
     >
       <View style={[styles.button, isSuggested && styles.suggested]}>

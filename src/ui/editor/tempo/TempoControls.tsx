@@ -26,7 +26,7 @@ export function TempoControls({ tempoDraft, isPlaying, onPlayPress }: TempoContr
   const { tempo, exactBpm, bpmText, bpmError, setBpm, setBpmText } = tempoDraft;
   const inputRef = useRef<TextInput>(null);
   const [isTyping, setIsTyping] = useState(false);
-  const addTap = useTapTempo(setBpm);
+  const { startTap, addTap } = useTapTempo(setBpm);
   const isTextIncomplete = isTyping && bpmText.length < WHOLE_BPM_LENGTH;
 
   function handleTextChange(text: string) {
@@ -67,6 +67,7 @@ export function TempoControls({ tempoDraft, isPlaying, onPlayPress }: TempoContr
           caption="Tap"
           label="Tap tempo"
           isSuggested={bpmText === ''}
+          onPressIn={startTap}
           onPress={addTap}
         />
       </View>

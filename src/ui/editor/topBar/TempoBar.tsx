@@ -20,7 +20,7 @@ export function TempoBar({ bpmFieldRef }: { bpmFieldRef: RefObject<BpmFieldHandl
   const styles = useStyles();
   const { editor } = useEditorSession();
   const isTakeActive = useEditorState((state) => state.isTakeActive);
-  const addTap = useTapTempo((bpm, seriesId) => applyBpm(editor, bpm, seriesId));
+  const { startTap, addTap } = useTapTempo((bpm, seriesId) => applyBpm(editor, bpm, seriesId));
 
   function handleTap() {
     bpmFieldRef.current?.submitText();
@@ -34,6 +34,7 @@ export function TempoBar({ bpmFieldRef }: { bpmFieldRef: RefObject<BpmFieldHandl
         <Touchable
           aria-label="Tap tempo"
           isDisabled={isTakeActive}
+          onPressIn={startTap}
           onPress={() => runAction(handleTap)}
           style={styles.tapTouchArea}
         >
