@@ -38,22 +38,22 @@ export function ClipDragOverlay({ view, target, delta, mountedClips }: ClipDragO
   );
   const isRefused = target.endBar > MAX_BAR_COUNT;
   // iOS draws a dashed border into a bitmap of the view's size, so the outlines are cut.
-  const getOutlineStyle = (range: LaneRange) => [
+  const getBorderStyle = (range: LaneRange) => [
     getBlockStyle({ ...range, ...intersectRanges(range, region) }, scale),
     styles.outline,
   ];
 
   return (
     <>
-      <View style={[getOutlineStyle(origin), styles.origin, { borderColor: originColor }]} />
+      <View style={[getBorderStyle(origin), styles.origin, { borderColor: originColor }]} />
       {replacedClips.map((bounds) => (
         <View
           key={bounds.clipId}
           testID="replaced-clip"
-          style={[getOutlineStyle(bounds), styles.replaced]}
+          style={[getBorderStyle(bounds), styles.replaced]}
         />
       ))}
-      <View style={[getOutlineStyle(target), isRefused ? styles.refused : styles.target]} />
+      <View style={[getBorderStyle(target), isRefused ? styles.refused : styles.target]} />
       <LiftedClip origin={origin} delta={delta} scale={scale}>
         <ClipBody
           clip={clip}

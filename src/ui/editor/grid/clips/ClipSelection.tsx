@@ -3,10 +3,12 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii } from '../../../theme/metrics';
 import type { LaneRange } from '../geometry/clipBounds';
 import type { GridScale } from '../geometry/dragTargets';
+import { getOutlineStyle } from '../geometry/getOutlineStyle';
 import { getBlockStyle } from '../geometry/rangeStyles';
 
 const HANDLE_WIDTH = 12;
 const HANDLE_OFFSET = -8;
+const OUTLINE_GAP = 1.5;
 
 /** The outline and the edge handles. `useClipResize` finds the touches on the handles. */
 export function ClipSelection({ bounds, scale }: { bounds: LaneRange; scale: GridScale }) {
@@ -23,7 +25,8 @@ export function ClipSelection({ bounds, scale }: { bounds: LaneRange; scale: Gri
 const useStyles = createThemedStyles(({ colors }) => ({
   outline: {
     justifyContent: 'center',
-    boxShadow: `0 0 0 1.5px ${colors.background}, 0 0 0 4px ${colors.text}`,
+    ...getOutlineStyle(2.5, colors.text, OUTLINE_GAP),
+    boxShadow: `0 0 0 ${OUTLINE_GAP}px ${colors.background}`,
     pointerEvents: 'none',
   },
   handle: {

@@ -8,6 +8,7 @@ import Animated, {
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import type { LaneRange } from '../geometry/clipBounds';
 import type { GridPoint, GridScale } from '../geometry/dragTargets';
+import { getOutlineStyle } from '../geometry/getOutlineStyle';
 import { getBlockStyle } from '../geometry/rangeStyles';
 
 /** Leaves the landing outline visible below a clip that is exactly over it. */
@@ -46,7 +47,8 @@ export function LiftedClip({ origin, delta, scale, children }: LiftedClipProps) 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   clip: {
-    boxShadow: `0 0 0 2px ${colors.text}, 0 10px 20px ${colors.shadow}`,
+    ...getOutlineStyle(2, colors.text),
+    boxShadow: `0 10px 20px ${colors.shadow}`,
     pointerEvents: 'none',
   },
 }));

@@ -3,6 +3,7 @@ import type { BarRange } from '../../../../domain/types';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { useEditorState } from '../../useEditorSession';
 import { doRangesOverlap } from '../geometry/barRanges';
+import { getOutlineStyle } from '../geometry/getOutlineStyle';
 import { getRangeStyle } from '../geometry/rangeStyles';
 import { BarNumber } from './BarNumber';
 
@@ -38,7 +39,7 @@ export function LoopRange({ loop, cells, barWidth }: LoopRangeProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   range: { top: 9, bottom: 5, borderRadius: 8, pointerEvents: 'none' },
-  selected: { boxShadow: `0 0 0 3px ${colors.accentTint}` },
+  selected: getOutlineStyle(3, colors.accentTint),
   fill: { flex: 1, overflow: 'hidden', borderRadius: 8, backgroundColor: colors.accent },
   cell: { top: 0, bottom: 0, justifyContent: 'center' },
 }));
