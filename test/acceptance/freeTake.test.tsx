@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { AppError } from '../../src/domain/errors';
 import { synthesizeDrumPattern } from '../signals/drumPattern';
 import { findPeak } from '../signals/signalMath';
@@ -11,6 +11,7 @@ import {
   typeText,
 } from '../ui/appHarness';
 import { dragMarker, performAccessibilityAction } from '../ui/gestures';
+import { finishTransition } from '../ui/renderUi';
 
 /** Two bars of 2.4 s, after a short silence. */
 const DRUMS = synthesizeDrumPattern({
@@ -169,6 +170,31 @@ it('opens the tempo sheet again from Find tempo', async () => {
   await finishTask(services);
 
   expect(screen.getByText('No steady pulse found')).toBeOnTheScreen();
+});
+
+it('does not reopen Find tempo when its tempo is undone', async () => {
+  const services = await recordFreeTake(1);
+  await pressControl('Skip');
+  await pressMenuItem('Find tempo');
+  await finishTask(services);
+  await typeText('Tempo', '240');
+  await pressControl('Use 240 BPM');
+
+  await pressControl('Undo');
+  await finishTask(services);
+
+  expect(screen.queryByText('No steady pulse found')).not.toBeOnTheScreen();
+});
+
+it('stays in the editor when Undo removes the take while the sheet closes', async () => {
+  await recordFreeTake(1);
+  await typeText('Tempo', '240');
+  await fireEventAsync.press(screen.getByText('Skip'));
+
+  await fireEventAsync.press(screen.getByLabelText('Undo', { includeHiddenElements: true }));
+  await finishTransition();
+
+  expect(screen.getByLabelText('Track 1, bar 1')).toBeOnTheScreen();
 });
 
 it.each(['Stop recording', 'Back'])(

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   applyTakeTempo,
@@ -13,7 +14,7 @@ import { Sheet } from '../../components/Sheet';
 import { useOverlay } from '../../components/useOverlay';
 import { formatBpm } from '../../format/formatBpm';
 import { runAction } from '../../messages/runAction';
-import { useEditorSession, useEditorState } from '../useEditorSession';
+import { useEditorSession } from '../useEditorSession';
 import { BarLimitNotice } from './BarLimitNotice';
 import { CONTROLS_HEIGHT, TempoControls } from './TempoControls';
 import { TempoPanel } from './TempoPanel';
@@ -36,7 +37,8 @@ function getHeading(analysis: TakeAnalysis | null, tempo: TakeTempo | null, timi
 export function TempoSheet({ clip, onClose }: { clip: Clip; onClose: () => void }) {
   const { editor } = useEditorSession();
   const overlay = useOverlay(onClose);
-  const document = useEditorState((state) => state.document);
+  // A snapshot, because Undo can remove the clip while the sheet closes.
+  const [document] = useState(() => editor.store.getState().document);
   const audioFile = document.audioFiles[clip.audioFileId];
   const { analysis, progress } = useTakeAnalysis(audioFile, overlay.close);
   const tempoDraft = useTempoDraft(analysis);

@@ -6,6 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { findSoleFreeTakeClip } from '../../../domain/freeTake';
+import type { Clip } from '../../../domain/types';
 import { Menu } from '../../components/Menu';
 import { runAction } from '../../messages/runAction';
 import { ExportSheet } from '../export/ExportSheet';
@@ -15,13 +16,15 @@ import { TakesSheet } from '../takes/TakesSheet';
 import { TempoSheet } from '../tempo/TempoSheet';
 import { useEditorSession, useEditorState } from '../useEditorSession';
 
-type OverlayName = 'export' | 'import' | 'takes' | 'settings' | 'tempo';
+type OverlayName = 'export' | 'import' | 'takes' | 'settings';
 
 export function MoreMenu({ onOpenNotes }: { onOpenNotes: () => void }) {
   const { transport } = useEditorSession();
   const isTakeActive = useEditorState((state) => state.isTakeActive);
   const freeTakeClip = useEditorState((state) => findSoleFreeTakeClip(state.document));
   const [overlayName, setOverlayName] = useState<OverlayName | null>(null);
+  // Not `freeTakeClip`, which is gone as soon as the sheet has set a tempo.
+  const [tempoSheetClip, setTempoSheetClip] = useState<Clip>();
   const closeOverlay = () => setOverlayName(null);
 
   function openOverlay(name: OverlayName) {
@@ -34,7 +37,12 @@ export function MoreMenu({ onOpenNotes }: { onOpenNotes: () => void }) {
     return { onPress: () => openOverlay(name), isDisabled: isTakeActive };
   }
 
-  const tempoItem = { icon: Gauge, label: 'Find tempo', ...getOverlayItemProps('tempo') };
+  const tempoItem = {
+    icon: Gauge,
+    label: 'Find tempo',
+    onPress: () => setTempoSheetClip(freeTakeClip),
+    isDisabled: isTakeActive,
+  };
 
   return (
     <>
@@ -57,8 +65,8 @@ export function MoreMenu({ onOpenNotes }: { onOpenNotes: () => void }) {
       {overlayName === 'import' && <ImportFlow onClose={closeOverlay} />}
       {overlayName === 'takes' && <TakesSheet onClose={closeOverlay} />}
       {overlayName === 'settings' && <ProjectSettingsSheet onClose={closeOverlay} />}
-      {overlayName === 'tempo' && freeTakeClip && (
-        <TempoSheet clip={freeTakeClip} onClose={closeOverlay} />
+      {tempoSheetClip && (
+        <TempoSheet clip={tempoSheetClip} onClose={() => setTempoSheetClip(undefined)} />
       )}
     </>
   );
