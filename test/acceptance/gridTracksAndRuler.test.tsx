@@ -1,7 +1,13 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { buildAudioFile, buildClip, buildDocument, buildTracks } from '../builders';
 import type { FakeServices } from '../fakes/fakeServices';
-import { advanceAudioTime, openProject, pressControl, pressRowAction } from '../ui/appHarness';
+import {
+  advanceAudioTime,
+  getPlayedSample,
+  openProject,
+  pressControl,
+  pressRowAction,
+} from '../ui/appHarness';
 import { advanceFrames, dragOnGrid, performAccessibilityAction, startDrag } from '../ui/gestures';
 import { getPlayheadOffsetBars } from '../ui/gridQueries';
 
@@ -207,6 +213,18 @@ describe('Track actions', () => {
     await performAccessibilityAction('Track 1 volume', 'increment');
 
     expect(screen.getByLabelText('Track 1 volume')).toHaveAccessibilityValue({ now: 110 });
+  });
+
+  it('plays the saved volume after the headers collapse during a slider drag', async () => {
+    const document = buildDocument({ clips: [buildClip()], metronomeOn: false });
+    const services = await openProject(document, () => 1000);
+    await fireEventAsync(screen.getByLabelText('Track 1 volume'), 'valueChange', 0.5);
+    await pressControl('Collapse track headers');
+
+    await pressControl('Play');
+    await advanceAudioTime(services, 0.5);
+
+    expect(getPlayedSample(services, 4800)).toBe(1000);
   });
 
   it('keeps only the arm button in a collapsed header', async () => {

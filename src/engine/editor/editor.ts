@@ -51,6 +51,7 @@ export interface Editor {
   applyEdit<Result>(recipe: EditRecipe<Result>, options?: EditOptions): Result;
   /** Makes an edit audible without saving it, until the next `applyEdit`. */
   previewEdit(recipe: EditRecipe<void>): void;
+  discardPreview(): void;
   undoEdit(): void;
   redoEdit(): void;
   getPeaks(audioFileId: string): Peaks;
@@ -120,6 +121,10 @@ export function openEditor(context: EngineContext, projectId: string): Editor {
     return result;
   }
 
+  function discardPreview() {
+    if (store.getState().previewDocument) store.setState({ previewDocument: null });
+  }
+
   function commitEdit<Result>(
     recipe: EditRecipe<Result>,
     updateHistory: UpdateHistory,
@@ -128,7 +133,7 @@ export function openEditor(context: EngineContext, projectId: string): Editor {
     try {
       return saveAndPublishEdit(recipe, updateHistory, newAudio);
     } catch (error) {
-      if (store.getState().previewDocument) store.setState({ previewDocument: null });
+      discardPreview();
       throw error;
     }
   }
@@ -159,6 +164,7 @@ export function openEditor(context: EngineContext, projectId: string): Editor {
       if (isTakeActive) assertEditableDuringTake(inversePatches);
       store.setState({ previewDocument: editedDocument });
     },
+    discardPreview,
     undoEdit: () => revertStep(store.getState().history.undoSteps.at(-1), recordUndo),
     redoEdit: () => revertStep(store.getState().history.redoSteps.at(-1), recordRedo),
     getPeaks: (audioFileId) =>

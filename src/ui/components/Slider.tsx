@@ -18,7 +18,7 @@ const ACCESSIBILITY_ACTIONS = [
   { name: 'decrement', label: 'Decrease' },
 ];
 
-interface SliderProps {
+export interface SliderProps {
   /** The accessibility label. */
   label: string;
   /** From 0 to `maximumValue`. Screen readers announce 1 as 100%. */

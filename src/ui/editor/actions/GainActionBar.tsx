@@ -1,12 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { setClipGain } from '../../../domain/edits/clipEdits';
-import { MAX_GAIN } from '../../../domain/limits';
 import { ActionBar } from '../../components/ActionBar';
-import { Slider } from '../../components/Slider';
 import { Text } from '../../components/Text';
-import { runAction } from '../../messages/runAction';
+import { GainSlider } from '../GainSlider';
 import { useEditorSession, useEditorState } from '../useEditorSession';
 
 export function GainActionBar({ clipId, onClose }: { clipId: string; onClose: () => void }) {
@@ -14,17 +11,6 @@ export function GainActionBar({ clipId, onClose }: { clipId: string; onClose: ()
   const savedClip = useEditorState((state) => state.document.clips[clipId]);
   const previewedClip = useEditorState((state) => state.previewDocument?.clips[clipId]);
   const percentage = Math.round((previewedClip ?? savedClip).gain * 100);
-
-  // A second finger can close the bar during a drag, which then never commits.
-  useEffect(() => () => editor.store.setState({ previewDocument: null }), [editor]);
-
-  function previewGain(gain: number) {
-    runAction(() => editor.previewEdit((draft) => setClipGain(draft, clipId, gain)));
-  }
-
-  function commitGain(gain: number) {
-    runAction(() => editor.applyEdit((draft) => setClipGain(draft, clipId, gain)));
-  }
 
   return (
     <ActionBar items={[{ icon: Check, label: 'Done', onPress: onClose }]}>
@@ -37,12 +23,10 @@ export function GainActionBar({ clipId, onClose }: { clipId: string; onClose: ()
             Gain
           </Text>
         </View>
-        <Slider
+        <GainSlider
           label="Gain"
           value={savedClip.gain}
-          maximumValue={MAX_GAIN}
-          onValueChange={previewGain}
-          onValueCommit={commitGain}
+          setGain={(draft, gain) => setClipGain(draft, clipId, gain)}
           style={styles.slider}
         />
       </View>

@@ -44,7 +44,6 @@ export function useClipResize(clipId: string | null, layout: GridLayout): Snappi
     },
     onSnap: (target) => editor.previewEdit((draft) => resizeClip(draft, target.clipId, target)),
     onCommit: (target) => editor.applyEdit((draft) => resizeClip(draft, target.clipId, target)),
-    // An empty edit discards the preview.
-    onCancel: () => editor.applyEdit(() => undefined),
+    onCancel: editor.discardPreview,
   });
 }

@@ -1,11 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { setTrackVolume } from '../../../../domain/edits/trackEdits';
-import { MAX_GAIN } from '../../../../domain/limits';
-import { Slider } from '../../../components/Slider';
-import { runAction } from '../../../messages/runAction';
 import { trackColors } from '../../../theme/theme';
-import { useEditorSession } from '../../useEditorSession';
+import { GainSlider } from '../../GainSlider';
 
 /** Not the whole track, so that mute, solo and reordering skip the slider, which is slow to render. */
 interface VolumeSliderProps {
@@ -16,25 +13,12 @@ interface VolumeSliderProps {
 }
 
 export const VolumeSlider = memo(function VolumeSlider(props: VolumeSliderProps) {
-  const { trackId } = props;
-  const { editor } = useEditorSession();
-
-  function previewVolume(volume: number) {
-    editor.previewEdit((draft) => setTrackVolume(draft, trackId, volume));
-  }
-
-  function commitVolume(volume: number) {
-    runAction(() => editor.applyEdit((draft) => setTrackVolume(draft, trackId, volume)));
-  }
-
   return (
-    <Slider
+    <GainSlider
       label={`${props.trackName} volume`}
       value={props.volume}
-      maximumValue={MAX_GAIN}
       trackColor={trackColors[props.colorIndex]}
-      onValueChange={previewVolume}
-      onValueCommit={commitVolume}
+      setGain={(draft, volume) => setTrackVolume(draft, props.trackId, volume)}
       style={styles.slider}
     />
   );
