@@ -1,4 +1,4 @@
-import type { Clip, ProjectDocument } from '../../domain/types';
+import type { Clip, ProjectDocument, Track } from '../../domain/types';
 import type { UndoHistory } from '../../domain/undoHistory';
 
 /** What the action bar applies to. `tapBarPosition` is fractional and relative to the clip. */
@@ -23,10 +23,17 @@ export interface EditorState extends Selection {
   isTakeActive: boolean;
 }
 
+export function findArmedTrack({
+  document,
+  armedTrackId,
+}: Pick<EditorState, 'document' | 'armedTrackId'>): Track | undefined {
+  return document.tracks.find(({ id }) => id === armedTrackId);
+}
+
 /** Drops the parts of `selection` that `document` does not contain. */
 export function constrainSelection(selection: Selection, document: ProjectDocument): Selection {
   const { armedTrackId, selectedBar, selectedItem } = selection;
-  const armedTrack = document.tracks.find(({ id }) => id === armedTrackId);
+  const armedTrack = findArmedTrack({ document, armedTrackId });
   const isClipRemoved = selectedItem?.kind === 'clip' && !(selectedItem.clipId in document.clips);
   const isLoopRemoved = selectedItem?.kind === 'loopRange' && !document.project.loopEnabled;
   return {

@@ -14,7 +14,7 @@ import { findContentEndFrame } from './codecPadding';
 import { decodePickedFile } from './decodePickedFile';
 import { writeDecodedAudio } from './writeDecodedAudio';
 
-export interface ImportResult {
+interface ImportResult {
   placement: Placement;
   /** True when the clip ends at the last possible bar, before its audio does. */
   isCutAtBarLimit: boolean;

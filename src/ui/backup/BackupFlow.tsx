@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent } from 'react';
 import { backUpProjects } from '../../engine/backup/backUpProjects';
 import { TaskDialog } from '../components/TaskDialog';
 import { useTaskDialog } from '../components/useTaskDialog';
 import { formatNames } from '../format/formatNames';
 import { useEngine } from '../hooks/useEngine';
+import { useMountEffect } from '../hooks/useMountEffect';
 import { describeProjects } from './describeProjects';
 
 interface BackupFlowProps {
@@ -27,8 +27,7 @@ export function BackupFlow({ projectIds, onClose }: BackupFlowProps) {
     });
   }
 
-  const handleMount = useEffectEvent(startBackup);
-  useEffect(() => handleMount(), []);
+  useMountEffect(startBackup);
 
   return (
     <TaskDialog

@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { restoreBackup } from '../../engine/backup/restoreBackup';
 import type { PickedFile } from '../../services/filePicker';
 import { TaskDialog } from '../components/TaskDialog';
 import { useTaskDialog } from '../components/useTaskDialog';
 import { useEngine } from '../hooks/useEngine';
+import { useMountEffect } from '../hooks/useMountEffect';
 import { describeProjects } from './describeProjects';
 
 /** Opens the file picker when it mounts, and restores the picked backup. */
@@ -25,8 +26,7 @@ export function RestoreFlow({ onClose }: { onClose: () => void }) {
     engine.services.filePicker.pickFile('zip').then(restoreFile, dialog.showFailure);
   }
 
-  const handleMount = useEffectEvent(pickBackup);
-  useEffect(() => handleMount(), []);
+  useMountEffect(pickBackup);
 
   return (
     <TaskDialog

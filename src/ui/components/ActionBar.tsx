@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radii } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
@@ -19,18 +19,17 @@ interface ActionBarProps {
   /** A control between the label and the items. */
   children?: ReactNode;
   items?: readonly ActionItem[];
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Floats over the bottom `ACTION_BAR_INSET` of its parent, and keeps toasts above itself. */
-export function ActionBar({ label, children, items = [], style }: ActionBarProps) {
+export function ActionBar({ label, children, items = [] }: ActionBarProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const guardProps = useDoubleTapGuard();
   useToastInset(ACTION_BAR_INSET);
 
   return (
-    <View {...guardProps} role="toolbar" style={[styles.bar, style]}>
+    <View {...guardProps} role="toolbar" style={styles.bar}>
       {label !== undefined && (
         <Text weight="semibold" numberOfLines={1} style={styles.label}>
           {label}

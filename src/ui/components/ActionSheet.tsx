@@ -6,16 +6,15 @@ import { useOverlay } from './useOverlay';
 
 interface ActionSheetProps {
   title: string;
-  subtitle?: string;
   /** An item's `onPress` runs after `onClose`. */
   items: readonly ActionItem[];
   onClose: () => void;
 }
 
-export function ActionSheet({ title, subtitle, items, onClose }: ActionSheetProps) {
+export function ActionSheet({ title, items, onClose }: ActionSheetProps) {
   const overlay = useOverlay(onClose);
   return (
-    <Sheet overlay={overlay} title={title} subtitle={subtitle}>
+    <Sheet overlay={overlay} title={title}>
       <View style={styles.items}>
         <MenuItems items={items} overlay={overlay} />
       </View>

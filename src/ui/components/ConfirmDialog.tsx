@@ -9,7 +9,6 @@ interface ConfirmDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
   isDestructive?: boolean;
   /** Called after `onClose`. A thrown error or a rejection is shown in a toast. */
   onConfirm: () => unknown;
@@ -20,7 +19,6 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
   isDestructive,
   onConfirm,
   onClose,
@@ -28,7 +26,7 @@ export function ConfirmDialog({
   const overlay = useOverlay(onClose);
   const footer = (
     <ButtonRow>
-      <Button variant="secondary" label={cancelLabel} onPress={overlay.close} />
+      <Button variant="secondary" label="Cancel" onPress={overlay.close} />
       <Button
         variant={isDestructive ? 'destructive' : 'primary'}
         label={confirmLabel}

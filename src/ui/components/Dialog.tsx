@@ -15,14 +15,14 @@ interface DialogProps extends PropsWithChildren {
   title: string;
   /** The buttons. They stay visible while the rest scrolls. */
   footer: ReactNode;
-  canBackdropDismiss?: boolean;
+  canCloseFromBackdrop?: boolean;
 }
 
 export function Dialog({
   overlay,
   title,
   footer,
-  canBackdropDismiss = true,
+  canCloseFromBackdrop = true,
   children,
 }: DialogProps) {
   const styles = useStyles();
@@ -32,7 +32,7 @@ export function Dialog({
       <Fade isVisible={!overlay.isClosing} style={StyleSheet.absoluteFill}>
         <PaperDialog
           visible
-          dismissable={canBackdropDismiss}
+          dismissable={canCloseFromBackdrop}
           dismissableBackButton
           onDismiss={overlay.close}
           style={styles.dialog}

@@ -1,12 +1,12 @@
-import { useLayoutEffect, type PropsWithChildren } from 'react';
+import { useEffect, useId, useLayoutEffect, type PropsWithChildren } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { getAccessibilityHiddenProps } from '../accessibility/accessibilityProps';
 import { useBackPress } from '../hooks/useBackPress';
 import { useToastCover } from '../toast/useToastCover';
+import { useOverlayStack } from './OverlayHost';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useInitialKeyboardOverlap } from './useInitialKeyboardOverlap';
-import { useOverlayStack } from './useOverlayStack';
 
 interface OverlayProps extends PropsWithChildren {
   label: string;
@@ -17,12 +17,19 @@ interface OverlayProps extends PropsWithChildren {
 
 /** The modal layer of a sheet, a dialog or a menu. It fills the space above the keyboard. */
 export function Overlay({ label, isClosing, onDismiss, children }: OverlayProps) {
-  const { isCovered } = useOverlayStack();
+  const overlayId = useId();
+  const { overlayIds, setOverlayIds } = useOverlayStack();
+  const isCovered = overlayIds.slice(0, -1).includes(overlayId);
   const marginBottom = useInitialKeyboardOverlap();
   const guardProps = useDoubleTapGuard(isClosing);
 
   // Blurs an input behind the overlay before the portal mounts one that has `autoFocus`.
   useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  useEffect(() => {
+    setOverlayIds((ids) => [...ids, overlayId]);
+    return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
+  }, [overlayId, setOverlayIds]);
 
   useBackPress(onDismiss);
   useToastCover();

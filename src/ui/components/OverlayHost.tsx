@@ -2,7 +2,16 @@ import { useMemo, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { getAccessibilityHiddenProps } from '../accessibility/accessibilityProps';
-import { OverlayStackProvider } from './useOverlayStack';
+import { createRequiredContext } from '../hooks/createRequiredContext';
+
+interface OverlayStack {
+  /** The newest is last. */
+  overlayIds: string[];
+  setOverlayIds: (updateIds: (ids: string[]) => string[]) => void;
+}
+
+export const [OverlayStackProvider, useOverlayStack] =
+  createRequiredContext<OverlayStack>('OverlayHost');
 
 /**
  * Draws the sheets, dialogs and menus of its descendants. Their content receives the contexts above

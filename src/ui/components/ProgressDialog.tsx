@@ -12,7 +12,7 @@ interface ProgressDialogProps {
   title: string;
   /** What the task works on. */
   subject: string;
-  /** From `useTask`. A spinner stands in for 0, which lasts as long as a decoder runs. */
+  /** From `useTask`. A spinner replaces 0, which lasts as long as a decoder runs. */
   progress: number | null;
   isCancelling?: boolean;
   /** Called by Cancel and by Android's Back. */
@@ -36,7 +36,7 @@ export function ProgressDialog({
     <Dialog
       overlay={{ ...overlay, close: onCancel }}
       title={title}
-      canBackdropDismiss={false}
+      canCloseFromBackdrop={false}
       footer={
         <Button variant="secondary" label="Cancel" isLoading={isCancelling} onPress={onCancel} />
       }

@@ -4,7 +4,7 @@ import { useTheme } from '../theme/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const labelPropsByVariant = {
+const LABEL_PROPS_BY_VARIANT = {
   action: { color: 'accentText', weight: 'semibold' },
   destructive: { color: 'record', weight: 'semibold' },
   navigation: { color: 'text', weight: 'regular' },
@@ -13,7 +13,7 @@ const labelPropsByVariant = {
 interface RowButtonProps {
   label: string;
   onPress: () => void;
-  variant?: keyof typeof labelPropsByVariant;
+  variant?: keyof typeof LABEL_PROPS_BY_VARIANT;
   isDisabled?: boolean;
 }
 
@@ -22,7 +22,7 @@ export function RowButton({ label, onPress, variant = 'action', isDisabled }: Ro
   const { colors } = useTheme();
   return (
     <Touchable isDisabled={isDisabled} onPress={() => onPress()} style={styles.row}>
-      <Text variant="bodyLarge" {...labelPropsByVariant[variant]} style={styles.label}>
+      <Text variant="bodyLarge" {...LABEL_PROPS_BY_VARIANT[variant]} style={styles.label}>
         {label}
       </Text>
       {variant === 'navigation' && <ChevronRight size={18} color={colors.textMuted} />}

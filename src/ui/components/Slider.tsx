@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
-import { View, type AccessibilityActionEvent, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Slider as GestureSlider } from 'react-native-awesome-slider';
 import { useSharedValue } from 'react-native-reanimated';
 import { clampNumber } from '../../domain/clamp';
+import { getAdjustableProps } from '../accessibility/accessibilityProps';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { DISABLED_OPACITY, MIN_TOUCH_SIZE, radii } from '../theme/metrics';
+import { MIN_TOUCH_SIZE, radii } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 
 const THUMB_SIZE = 18;
@@ -13,10 +14,6 @@ const HIT_SLOP = { top: 0, bottom: 0, left: THUMB_SIZE, right: THUMB_SIZE };
 const ACTIVE_OFFSET_X: [number, number] = [-4, 4];
 const FAIL_OFFSET_Y: [number, number] = [-8, 8];
 const ACCESSIBILITY_STEP = 0.1;
-const ACCESSIBILITY_ACTIONS = [
-  { name: 'increment', label: 'Increase' },
-  { name: 'decrement', label: 'Decrease' },
-];
 
 export interface SliderProps {
   /** The accessibility label. */
@@ -30,7 +27,6 @@ export interface SliderProps {
   /** Called once, on release. */
   onValueCommit: (value: number) => void;
   trackColor?: string;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -41,7 +37,6 @@ export function Slider({
   onValueChange,
   onValueCommit,
   trackColor,
-  isDisabled = false,
   style,
 }: SliderProps) {
   const { colors } = useTheme();
@@ -51,7 +46,6 @@ export function Slider({
   const maximum = useSharedValue(maximumValue);
   const isScrubbing = useSharedValue(false);
   const [commitCount, setCommitCount] = useState(0);
-  const fillColor = trackColor ?? colors.accent;
   const percentage = Math.round(value * 100);
 
   // `commitCount` returns the thumb to `value` when the caller rejects a commit.
@@ -64,35 +58,28 @@ export function Slider({
     setCommitCount((count) => count + 1);
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
-    if (isDisabled) return;
-    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    const nextValue = roundToPercent(
-      clampNumber(value + direction * ACCESSIBILITY_STEP, 0, maximumValue),
-    );
-    onValueChange?.(nextValue);
-    onValueCommit(nextValue);
+  function stepValue(direction: 1 | -1) {
+    commitValue(clampNumber(value + direction * ACCESSIBILITY_STEP, 0, maximumValue));
   }
 
   return (
     <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={label}
-      aria-disabled={isDisabled}
+      {...getAdjustableProps({
+        label,
+        valueText: `${percentage}%`,
+        incrementLabel: 'Increase',
+        decrementLabel: 'Decrease',
+        onAdjust: stepValue,
+      })}
       aria-valuemin={0}
       aria-valuemax={Math.round(maximumValue * 100)}
       aria-valuenow={percentage}
-      aria-valuetext={`${percentage}%`}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={handleAccessibilityAction}
-      style={[styles.container, isDisabled && styles.disabled, style]}
+      style={[styles.container, style]}
     >
       <GestureSlider
         progress={progress}
         minimumValue={minimum}
         maximumValue={maximum}
-        disable={isDisabled}
         onValueChange={(nextValue) => onValueChange?.(roundToPercent(nextValue))}
         onSlidingComplete={commitValue}
         isScrubbing={isScrubbing}
@@ -108,8 +95,7 @@ export function Slider({
         style={styles.touchArea}
         containerStyle={styles.track}
         theme={{
-          minimumTrackTintColor: fillColor,
-          disableMinTrackTintColor: fillColor,
+          minimumTrackTintColor: trackColor ?? colors.accent,
           maximumTrackTintColor: colors.outline,
         }}
       />
@@ -123,7 +109,6 @@ function roundToPercent(value: number): number {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { minWidth: 88, height: MIN_TOUCH_SIZE, paddingHorizontal: 2 },
-  disabled: { opacity: DISABLED_OPACITY },
   touchArea: { minHeight: MIN_TOUCH_SIZE },
   track: { borderRadius: radii.pill },
   thumb: {

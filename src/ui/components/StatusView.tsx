@@ -5,7 +5,7 @@ import { Text } from './Text';
 import type { IconComponent } from './types';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
-const toneColors = {
+const COLORS_BY_TONE = {
   neutral: { icon: 'textMuted', tile: 'surfaceRaised' },
   accent: { icon: 'accentText', tile: 'accentTint' },
   success: { icon: 'success', tile: 'successTint' },
@@ -14,7 +14,7 @@ const toneColors = {
 
 interface StatusViewProps extends PropsWithChildren {
   icon?: IconComponent;
-  tone?: keyof typeof toneColors;
+  tone?: keyof typeof COLORS_BY_TONE;
   /** Drawn above the title: a large number, or an illustration instead of `icon`. */
   figure?: ReactNode;
   title: string;
@@ -41,8 +41,8 @@ export function StatusView({
     <View style={styles.container}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {Icon && (
-          <View style={[styles.tile, { backgroundColor: colors[toneColors[tone].tile] }]}>
-            <Icon size={48} color={colors[toneColors[tone].icon]} />
+          <View style={[styles.tile, { backgroundColor: colors[COLORS_BY_TONE[tone].tile] }]}>
+            <Icon size={48} color={colors[COLORS_BY_TONE[tone].icon]} />
           </View>
         )}
         {figure}

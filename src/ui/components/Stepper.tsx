@@ -21,7 +21,7 @@ const DIGIT_WIDTH = 11.5;
 /** The input reaches this far under its unit, so that one digit has a full touch area. */
 const UNIT_OVERLAP = 24;
 
-const keyboardTypes = {
+const KEYBOARD_TYPE_BY_KEYPAD = {
   integer: 'number-pad',
   decimal: 'decimal-pad',
   // The numeric keypads of iOS have no minus key.
@@ -38,7 +38,7 @@ interface StepperProps {
   /** Called when typing ends, also by the return key. */
   onBlur?: () => void;
   unit?: string;
-  keypad?: keyof typeof keyboardTypes;
+  keypad?: keyof typeof KEYBOARD_TYPE_BY_KEYPAD;
   canDecrease?: boolean;
   canIncrease?: boolean;
 }
@@ -75,7 +75,7 @@ export function Stepper({
         value={text}
         onChangeText={onChangeText}
         onBlur={() => onBlur?.()}
-        keyboardType={keyboardTypes[keypad]}
+        keyboardType={KEYBOARD_TYPE_BY_KEYPAD[keypad]}
         returnKeyType="done"
         autoCorrect={false}
         selectTextOnFocus

@@ -11,11 +11,10 @@ interface SwitchProps {
   label: string;
   value: boolean;
   onValueChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** Paper's switch is the platform's own, which has a different shape on Android. */
-export function Switch({ label, value, onValueChange, isDisabled }: SwitchProps) {
+export function Switch({ label, value, onValueChange }: SwitchProps) {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: TRANSITION_MS }) }],
@@ -26,7 +25,6 @@ export function Switch({ label, value, onValueChange, isDisabled }: SwitchProps)
       role="switch"
       aria-label={label}
       aria-checked={value}
-      isDisabled={isDisabled}
       onPress={() => onValueChange(!value)}
       style={styles.touchArea}
     >

@@ -7,19 +7,13 @@ import { FieldLabel } from './FieldLabel';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style' | 'editable' | 'onFocus'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'editable' | 'onFocus' | 'onBlur'> {
   suffix?: string;
   error?: string | null;
   isDisabled?: boolean;
 }
 
-export function TextField({
-  suffix,
-  error,
-  isDisabled = false,
-  onBlur,
-  ...inputProps
-}: TextFieldProps) {
+export function TextField({ suffix, error, isDisabled = false, ...inputProps }: TextFieldProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -32,10 +26,7 @@ export function TextField({
           {...inputProps}
           editable={!isDisabled}
           onFocus={() => setIsFocused(true)}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          onBlur={() => setIsFocused(false)}
           style={styles.input}
         />
         {suffix !== undefined && (

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import type { KeyboardTypeOptions } from 'react-native';
 import { describeError } from '../messages/describeError';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -9,25 +8,15 @@ import { useOverlay } from './useOverlay';
 
 interface TextInputDialogProps {
   title: string;
-  /** The field's label. */
-  label: string;
-  initialValue: string;
-  keyboardType?: KeyboardTypeOptions;
+  initialName: string;
   /** Synchronous. If it throws, the dialog stays open and shows the error beside the field. */
   onSubmit: (text: string) => void;
   onClose: () => void;
 }
 
-export function TextInputDialog({
-  title,
-  label,
-  initialValue,
-  keyboardType,
-  onSubmit,
-  onClose,
-}: TextInputDialogProps) {
+export function TextInputDialog({ title, initialName, onSubmit, onClose }: TextInputDialogProps) {
   const overlay = useOverlay(onClose);
-  const [text, setText] = useState(initialValue);
+  const [text, setText] = useState(initialName);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function changeText(nextText: string) {
@@ -57,13 +46,12 @@ export function TextInputDialog({
       overlay={overlay}
       title={title}
       footer={footer}
-      canBackdropDismiss={text === initialValue}
+      canCloseFromBackdrop={text === initialName}
     >
       <TextField
-        label={label}
+        label="Name"
         value={text}
         error={errorMessage}
-        keyboardType={keyboardType}
         autoFocus
         selectTextOnFocus
         submitBehavior="submit"

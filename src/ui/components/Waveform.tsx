@@ -1,6 +1,10 @@
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { buildWaveformPath, WAVEFORM_BAR_WIDTH, type WaveformGeometry } from './buildWaveformPath';
+import {
+  buildWaveformPath,
+  WAVEFORM_COLUMN_WIDTH,
+  type WaveformGeometry,
+} from './buildWaveformPath';
 
 interface WaveformProps extends WaveformGeometry {
   color: string;
@@ -26,7 +30,7 @@ export const Waveform = memo(function Waveform({ color, isStretched, ...geometry
         d={buildWaveformPath(geometry)}
         fill="none"
         stroke={color}
-        strokeWidth={WAVEFORM_BAR_WIDTH}
+        strokeWidth={WAVEFORM_COLUMN_WIDTH}
         strokeLinecap="round"
       />
     </Svg>

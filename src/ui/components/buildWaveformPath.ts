@@ -1,7 +1,9 @@
-export const WAVEFORM_BAR_SPACING = 3;
-export const WAVEFORM_BAR_WIDTH = 1.8;
+import { roundToTenth } from '../../domain/numbers';
+
+export const WAVEFORM_COLUMN_SPACING = 3;
+export const WAVEFORM_COLUMN_WIDTH = 1.8;
 /** Some renderers omit the round caps of a zero-length line. */
-const MIN_BAR_LENGTH = 0.2;
+const MIN_COLUMN_LENGTH = 0.2;
 
 export interface WaveformGeometry {
   /** Amplitudes from 0 to 1. */
@@ -15,7 +17,7 @@ export interface WaveformGeometry {
   height: number;
 }
 
-/** Returns one vertical line per bar, to be stroked at `WAVEFORM_BAR_WIDTH` with round caps. */
+/** Returns one vertical line per column, to be stroked at `WAVEFORM_COLUMN_WIDTH` with round caps. */
 export function buildWaveformPath({
   peaks,
   startPeakIndex = 0,
@@ -24,21 +26,21 @@ export function buildWaveformPath({
   width,
   height,
 }: WaveformGeometry): string {
-  const barCount = Math.floor(width / WAVEFORM_BAR_SPACING);
-  const peaksPerBar = ((endPeakIndex - startPeakIndex) * WAVEFORM_BAR_SPACING) / width;
-  const maxBarLength = height - WAVEFORM_BAR_WIDTH;
+  const columnCount = Math.floor(width / WAVEFORM_COLUMN_SPACING);
+  const peaksPerColumn = ((endPeakIndex - startPeakIndex) * WAVEFORM_COLUMN_SPACING) / width;
+  const maxColumnLength = height - WAVEFORM_COLUMN_WIDTH;
 
   let path = '';
-  for (let barIndex = 0; barIndex < barCount; barIndex++) {
-    const barStartIndex = Math.floor(startPeakIndex + barIndex * peaksPerBar);
-    const nextBarStartIndex = Math.floor(startPeakIndex + (barIndex + 1) * peaksPerBar);
-    const startIndex = Math.max(barStartIndex, 0);
-    const endIndex = Math.min(Math.max(nextBarStartIndex, barStartIndex + 1), peaks.length);
+  for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
+    const columnStartIndex = Math.floor(startPeakIndex + columnIndex * peaksPerColumn);
+    const nextColumnStartIndex = Math.floor(startPeakIndex + (columnIndex + 1) * peaksPerColumn);
+    const startIndex = Math.max(columnStartIndex, 0);
+    const endIndex = Math.min(Math.max(nextColumnStartIndex, columnStartIndex + 1), peaks.length);
     if (endIndex <= startIndex) continue;
 
     const amplitude = Math.min(findMaxPeak(peaks, startIndex, endIndex) * gain, 1);
-    const length = Math.max(Math.sqrt(amplitude) * maxBarLength, MIN_BAR_LENGTH);
-    const x = (barIndex + 0.5) * WAVEFORM_BAR_SPACING;
+    const length = Math.max(Math.sqrt(amplitude) * maxColumnLength, MIN_COLUMN_LENGTH);
+    const x = (columnIndex + 0.5) * WAVEFORM_COLUMN_SPACING;
     path += `M${x} ${roundToTenth((height - length) / 2)}v${roundToTenth(length)}`;
   }
   return path;
@@ -50,8 +52,4 @@ function findMaxPeak(peaks: ArrayLike<number>, startIndex: number, endIndex: num
     if (peaks[index] > maxPeak) maxPeak = peaks[index];
   }
   return maxPeak;
-}
-
-function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
 }

@@ -155,7 +155,7 @@ describe('ConfirmDialog', () => {
 });
 
 describe('TextInputDialog', () => {
-  const props = { title: 'Rename', label: 'Name', initialValue: 'Idea 1', onClose: jest.fn() };
+  const props = { title: 'Rename', initialName: 'Idea 1', onClose: jest.fn() };
 
   it('submits the typed text', async () => {
     const onSubmit = jest.fn();

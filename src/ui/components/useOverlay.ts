@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { TRANSITION_MS } from '../theme/metrics';
 
@@ -15,10 +15,7 @@ export function useOverlay(onClose: () => void): OverlayController {
   const [closeRequest, setCloseRequest] = useState<{ callback?: () => void } | null>(null);
   const isClosing = closeRequest !== null;
 
-  const onCloseRef = useRef(onClose);
-  useEffect(() => {
-    onCloseRef.current = onClose;
-  }, [onClose]);
+  const handleClose = useEffectEvent(onClose);
 
   // A timer, because an interrupted animation never reports its end.
   useEffect(() => {
@@ -26,20 +23,19 @@ export function useOverlay(onClose: () => void): OverlayController {
     Keyboard.dismiss();
     const timeoutId = setTimeout(() => {
       setCloseRequest(null);
-      onCloseRef.current();
+      handleClose();
       closeRequest.callback?.();
     }, TRANSITION_MS);
     return () => clearTimeout(timeoutId);
   }, [closeRequest]);
 
   // The first request wins, so a double tap runs one callback.
-  const actions = useMemo(
+  return useMemo(
     () => ({
+      isClosing,
       close: () => setCloseRequest((request) => request ?? {}),
       closeAndRun: (callback: () => void) => setCloseRequest((request) => request ?? { callback }),
     }),
-    [],
+    [isClosing],
   );
-
-  return useMemo(() => ({ isClosing, ...actions }), [isClosing, actions]);
 }

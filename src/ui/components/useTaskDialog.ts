@@ -9,7 +9,6 @@ type TaskDialogState =
 
 export type TaskDialogController = ReturnType<typeof useTaskDialog>;
 
-/** The state of a `TaskDialog`. */
 export function useTaskDialog(onClose: () => void) {
   const overlay = useOverlay(onClose);
   const { progress, runTask, cancelTask } = useTask();

@@ -42,7 +42,7 @@ function OfferBanner({ route }: { route: OutputRoute }) {
   const { settings } = useEngine();
   const { transport } = useEditorSession();
 
-  function endOffer() {
+  function dismissOffer() {
     const { calibrationOfferedRoutes } = settings.store.getState();
     settings.updateSettings({ calibrationOfferedRoutes: [...calibrationOfferedRoutes, route] });
   }
@@ -50,10 +50,10 @@ function OfferBanner({ route }: { route: OutputRoute }) {
   async function openCalibration() {
     await transport.stopTransport();
     navigation.navigate('Calibration');
-    endOffer();
+    dismissOffer();
   }
 
-  useTakeStart(() => runAction(endOffer));
+  useTakeStart(() => runAction(dismissOffer));
 
   return (
     <View style={styles.container}>
@@ -77,7 +77,7 @@ function OfferBanner({ route }: { route: OutputRoute }) {
           label="Skip calibration"
           color="textMuted"
           iconSize={18}
-          onPress={() => runAction(endOffer)}
+          onPress={() => runAction(dismissOffer)}
         />
       </ActionBar>
     </View>

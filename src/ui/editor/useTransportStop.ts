@@ -8,8 +8,8 @@ export function useTransportStop(onStop: (event: StopEvent) => void): void {
   const handleStop = useEffectEvent(onStop);
 
   useEffect(() => {
-    const listener = (event: StopEvent) => handleStop(event);
-    events.on('stop', listener);
-    return () => events.off('stop', listener);
+    const handleEvent = (event: StopEvent) => handleStop(event);
+    events.on('stop', handleEvent);
+    return () => events.off('stop', handleEvent);
   }, [events]);
 }

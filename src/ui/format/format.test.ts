@@ -26,7 +26,7 @@ it.each([
   [2, 3, 'Bar 3'],
   [2, 4, 'Bars 3–4'],
 ])('formats the bar range [%p, %p) as %p', (startBar, endBar, expectedText) => {
-  expect(formatBarRange(startBar, endBar)).toBe(expectedText);
+  expect(formatBarRange({ startBar, endBar })).toBe(expectedText);
 });
 
 it.each([

@@ -1,3 +1,5 @@
+import { roundToTenth } from '../../domain/numbers';
+
 /** Uses decimal units, as phones do, with one decimal below 10: "7.7 MB", "412 MB". */
 export function formatByteSize(byteCount: number): string {
   const kilobytes = roundSize(byteCount / 1e3);
@@ -8,5 +10,5 @@ export function formatByteSize(byteCount: number): string {
 }
 
 function roundSize(size: number): number {
-  return size < 10 ? Math.round(size * 10) / 10 : Math.round(size);
+  return size < 10 ? roundToTenth(size) : Math.round(size);
 }

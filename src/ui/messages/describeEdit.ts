@@ -1,11 +1,17 @@
 import type { Placement } from '../../domain/edits/placement';
 import { getAudioFileName } from '../../domain/names';
 import type { Clip, ProjectDocument } from '../../domain/types';
+import { findArmedTrack, type EditorState } from '../../engine/editor/editorState';
 import { formatBpm } from '../format/formatBpm';
 import { formatCount } from '../format/formatCount';
 
 export function getClipName(document: ProjectDocument, clip: Clip): string {
   return getAudioFileName(document.audioFiles[clip.audioFileId]);
+}
+
+/** A placement in a project without tracks adds one. */
+export function describeArmedTrack(state: EditorState): string {
+  return findArmedTrack(state)?.name ?? 'a new track';
 }
 
 export function describeReplacement(document: ProjectDocument, replacedClips: Clip[]): string {

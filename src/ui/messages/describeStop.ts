@@ -29,8 +29,3 @@ export function listStopDetails({ reason, takeResult, calibratedLatencyMs }: Sto
       : `Speaker timing calibrated (${Math.round(calibratedLatencyMs)} ms)`;
   return [cause, calibration].filter((sentence) => sentence !== null);
 }
-
-/** A single sentence has no period, like every other toast. */
-export function joinSentences(sentences: string[]): string {
-  return sentences.length === 1 ? sentences[0] : `${sentences.join('. ')}.`;
-}

@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent } from 'react';
 import type { ProjectSummary } from '../../domain/types';
 import { duplicateProject } from '../../engine/projects/duplicateProject';
 import { TaskDialog } from '../components/TaskDialog';
 import { useTaskDialog } from '../components/useTaskDialog';
 import { useEngine } from '../hooks/useEngine';
+import { useMountEffect } from '../hooks/useMountEffect';
 
 interface DuplicateFlowProps {
   project: ProjectSummary;
@@ -22,8 +22,7 @@ export function DuplicateFlow({ project, onClose }: DuplicateFlowProps) {
     });
   }
 
-  const handleMount = useEffectEvent(startDuplication);
-  useEffect(() => handleMount(), []);
+  useMountEffect(startDuplication);
 
   return (
     <TaskDialog

@@ -57,8 +57,7 @@ export function ProjectOverlay({ request, onChange }: ProjectOverlayProps) {
       return (
         <TextInputDialog
           title="Rename project"
-          label="Name"
-          initialValue={request.project.name}
+          initialName={request.project.name}
           onSubmit={(name) => renameStoredProject(engine, request.project.id, name)}
           onClose={closeOverlay}
         />

@@ -2,6 +2,7 @@ import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import type { FrameRange, ProjectSummary } from '../../domain/types';
 import { loadThumbnail } from '../../engine/projects/projectQueries';
+import { getAccessibilityActionProps } from '../accessibility/accessibilityProps';
 import { PlayButton } from '../components/PlayButton';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -13,8 +14,6 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radii } from '../theme/metrics';
 import { PlaybackRing } from './PlaybackRing';
 import { ProjectThumbnail } from './ProjectThumbnail';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Show project actions' }];
 
 interface ProjectRowProps {
   project: ProjectSummary;
@@ -39,13 +38,15 @@ export const ProjectRow = memo(function ProjectRow({
   const styles = useStyles();
   const thumbnail = useMemo(() => loadThumbnail(engine, project.id), [engine, project]);
   const hasClips = thumbnail.rows.length > 0;
+  const showActions = () => onShowActions(project);
 
   return (
     <View style={styles.row}>
       <Touchable
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={() => onShowActions(project)}
-        onLongPress={() => onShowActions(project)}
+        {...getAccessibilityActionProps([
+          { name: 'longpress', label: 'Show project actions', onPerform: showActions },
+        ])}
+        onLongPress={showActions}
         onPress={() => onOpen(project.id)}
         style={styles.card}
       >

@@ -52,7 +52,7 @@ function BlockRow({ blocks, columnCount, color }: BlockRowProps) {
 }
 
 const styles = StyleSheet.create({
-  // Dark in both themes, because the track colors are too pale on a light ground.
+  // Dark in both themes, because the track colors are too pale on a light background.
   tile: {
     width: 64,
     height: 64,

@@ -11,14 +11,14 @@ export function useProjectPlayback(listedProjects: ProjectSummary[]) {
   const engine = useEngine();
   const { audition } = engine;
   const playingKey = useStore(audition.store, (state) => state.playingKey);
-  const [lastPlayback, setLastPlayback] = useState<{ projectId: string; range: FrameRange }>();
-  const playback = lastPlayback?.projectId === playingKey ? lastPlayback : null;
+  const [latestPlayback, setLatestPlayback] = useState<{ projectId: string; range: FrameRange }>();
+  const playback = latestPlayback?.projectId === playingKey ? latestPlayback : null;
 
   const togglePlayback = useCallback(
     async (projectId: string) => {
       if (audition.store.getState().playingKey === projectId) return audition.stopSound();
       const sound = loadProjectSound(engine, projectId);
-      setLastPlayback({ projectId, range: sound.range });
+      setLatestPlayback({ projectId, range: sound.range });
       await audition.playSound(projectId, sound);
     },
     [audition, engine],

@@ -18,7 +18,7 @@ type BarEdit = (draft: ProjectDocument, range: BarRange, createId: CreateId) => 
 export function BarRangeActionBar() {
   const { editor } = useEditorSession();
   const range = getLoopRange(useEditorState((state) => state.document.project));
-  const rangeLabel = formatBarRange(range.startBar, range.endBar);
+  const rangeLabel = formatBarRange(range);
   const emptyBarsLabel = formatCount(range.endBar - range.startBar, 'empty bar');
 
   function applyBarEdit(editBars: BarEdit, message: string) {

@@ -5,7 +5,7 @@ import type { Clip } from '../../../domain/types';
 import { discardCopiedClip, pasteAtSelectedCell } from '../../../engine/editor/clipCommands';
 import { ActionBar } from '../../components/ActionBar';
 import { Text } from '../../components/Text';
-import { getClipName } from '../../messages/describeEdit';
+import { describeArmedTrack, getClipName } from '../../messages/describeEdit';
 import { runAction } from '../../messages/runAction';
 import { useEditorSession, useEditorState } from '../useEditorSession';
 
@@ -13,9 +13,7 @@ export function PasteActionBar({ copiedClip }: { copiedClip: Clip }) {
   const { editor } = useEditorSession();
   const clipName = useEditorState((state) => getClipName(state.document, copiedClip));
   const selectedBar = useEditorState((state) => state.selectedBar);
-  const armedTrack = useEditorState(({ document, armedTrackId }) =>
-    document.tracks.find(({ id }) => id === armedTrackId),
-  );
+  const trackName = useEditorState(describeArmedTrack);
 
   const items = [
     {
@@ -33,7 +31,7 @@ export function PasteActionBar({ copiedClip }: { copiedClip: Clip }) {
           {`Copied ${clipName}`}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={1}>
-          {`To bar ${selectedBar + 1} on ${armedTrack?.name ?? 'a new track'}`}
+          {`To bar ${selectedBar + 1} on ${trackName}`}
         </Text>
       </View>
     </ActionBar>

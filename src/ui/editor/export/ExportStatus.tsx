@@ -51,9 +51,7 @@ export function ExportStatus({ state, format, summary }: ExportStatusProps) {
   }
 
   const idleLabel =
-    format === 'stems'
-      ? formatCount(summary.wavFileCount, 'stem')
-      : formatBarRange(summary.range.startBar, summary.range.endBar);
+    format === 'stems' ? formatCount(summary.wavFileCount, 'stem') : formatBarRange(summary.range);
   const details = [
     formatClockTime(Math.round(summary.durationSeconds)),
     formatSampleRate(sampleRate),

@@ -5,7 +5,7 @@ import type { IconComponent } from '../../components/types';
 import { radii } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 
-const toneColors = {
+const COLORS_BY_TONE = {
   neutral: { icon: 'textMuted', fill: 'background' },
   warning: { icon: 'accentText', fill: 'accentTint' },
   error: { icon: 'record', fill: 'recordTint' },
@@ -13,7 +13,7 @@ const toneColors = {
 
 interface NoticeProps {
   icon: IconComponent;
-  tone: keyof typeof toneColors;
+  tone: keyof typeof COLORS_BY_TONE;
   title: string;
   message: string;
 }
@@ -27,8 +27,8 @@ export function Notice({ icon: Icon, tone, title, message }: NoticeProps) {
   }, [title, message]);
 
   return (
-    <View accessible style={[styles.card, { backgroundColor: colors[toneColors[tone].fill] }]}>
-      <Icon size={22} color={colors[toneColors[tone].icon]} />
+    <View accessible style={[styles.card, { backgroundColor: colors[COLORS_BY_TONE[tone].fill] }]}>
+      <Icon size={22} color={colors[COLORS_BY_TONE[tone].icon]} />
       <View style={styles.texts}>
         <Text weight="semibold">{title}</Text>
         <Text variant="caption" color={tone === 'neutral' ? 'textMuted' : 'text'}>

@@ -15,18 +15,18 @@ import { HeaderCorner } from './headers/HeaderCorner';
 import { NoTracksMessage } from './NoTracksMessage';
 import { Timeline } from './Timeline';
 import { useGridView } from './viewport/useGridView';
-import { useViewportValues, ViewportProvider } from './viewport/useViewport';
+import { useGridViewportValues, GridViewportProvider } from './viewport/useViewport';
 import { zoomViewport } from './viewport/zoomViewport';
 
 /** The grid's share of the window until it is measured. It limits the rows of the first render. */
-const ESTIMATED_HEIGHT_FRACTION = 2 / 3;
+const ESTIMATED_HEIGHT_RATIO = 2 / 3;
 
 /** The ruler, the track headers and the lanes. It fills its parent. */
 export const Grid = memo(function Grid() {
   const windowSize = useSafeAreaFrame();
   const [size, setSize] = useState<Size>({
     width: windowSize.width,
-    height: windowSize.height * ESTIMATED_HEIGHT_FRACTION,
+    height: windowSize.height * ESTIMATED_HEIGHT_RATIO,
   });
   const [isCollapsed, setIsCollapsed] = useState(false);
   const trackCount = useEditorState((state) => state.document.tracks.length);
@@ -38,7 +38,7 @@ export const Grid = memo(function Grid() {
     () => computeGridLayout(size, { isCollapsed, barCount, trackCount }),
     [size, isCollapsed, barCount, trackCount],
   );
-  const viewport = useViewportValues(getDefaultBarWidth(layout));
+  const viewport = useGridViewportValues(getDefaultBarWidth(layout));
 
   function toggleHeaders() {
     const nextLayout = computeGridLayout(size, { isCollapsed: !isCollapsed, barCount, trackCount });
@@ -49,7 +49,7 @@ export const Grid = memo(function Grid() {
   }
 
   return (
-    <ViewportProvider value={viewport}>
+    <GridViewportProvider value={viewport}>
       <View
         testID="grid"
         style={styles.grid}
@@ -59,7 +59,7 @@ export const Grid = memo(function Grid() {
         <ScrolledContent layout={layout} />
         {trackCount === 0 && <NoTracksMessage />}
       </View>
-    </ViewportProvider>
+    </GridViewportProvider>
   );
 });
 

@@ -10,7 +10,7 @@ import { usePlayheadFollow } from './viewport/usePlayheadFollow';
 import { useScrollLimits } from './viewport/useScrollLimits';
 import { useSelectionReveal } from './viewport/useSelectionReveal';
 
-/** Everything to the right of the track headers. */
+/** The ruler, the lanes and the playhead, to the right of the track headers. */
 export function Timeline({ view }: { view: GridView }) {
   const activeLoop = useActiveLoop();
   const loopDrag = useLoopDrag(activeLoop, view.layout);

@@ -1,13 +1,15 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { importAudio } from '../../../engine/import/importAudio';
 import type { TaskControl } from '../../../engine/longTask';
 import { ProgressDialog } from '../../components/ProgressDialog';
 import { useOverlay } from '../../components/useOverlay';
 import { useEngine } from '../../hooks/useEngine';
+import { useMountEffect } from '../../hooks/useMountEffect';
 import { useTask } from '../../hooks/useTask';
 import { hideTransientToast } from '../../toast/showToast';
+import { showBarLimitToast } from '../toasts/showBarLimitToast';
 import { useEditorSession } from '../useEditorSession';
-import { showBarLimitToast, showImportErrorToast } from './importToasts';
+import { showImportErrorToast } from './importToasts';
 
 /** Opens the file picker when it mounts, and imports the picked file at the selected cell. */
 export function ImportFlow({ onClose }: { onClose: () => void }) {
@@ -25,13 +27,12 @@ export function ImportFlow({ onClose }: { onClose: () => void }) {
     hideTransientToast();
     setFileName(file.name);
     const result = await importAudio(engine, editor, file, control);
-    if (result.isCutAtBarLimit) showBarLimitToast(editor, result);
+    if (result.isCutAtBarLimit) showBarLimitToast(editor, result.placement);
   }
 
-  const startFlow = useEffectEvent(() => {
+  useMountEffect(() => {
     void runTask(pickAndImportFile).catch(showImportErrorToast).finally(overlay.close);
   });
-  useEffect(() => startFlow(), []);
 
   // Cancel and Android's Back both close the dialog.
   useEffect(() => {

@@ -4,31 +4,26 @@ import { hasAudioBeyondBars } from '../../../domain/clip';
 import { listTakes } from '../../../domain/takeList';
 import type { AudioFile } from '../../../domain/types';
 import { placeAtSelectedCell } from '../../../engine/editor/clipCommands';
-import type { EditorState } from '../../../engine/editor/editorState';
 import { Sheet } from '../../components/Sheet';
 import { useOverlay } from '../../components/useOverlay';
+import { describeArmedTrack } from '../../messages/describeEdit';
 import { runAction } from '../../messages/runAction';
-import { showBarLimitToast } from '../import/importToasts';
 import { SheetMessage } from '../SheetMessage';
+import { showBarLimitToast } from '../toasts/showBarLimitToast';
 import { useEditorSession, useEditorState } from '../useEditorSession';
 import { TakeList } from './TakeList';
-
-function describeSelectedCell({ document, armedTrackId, selectedBar }: EditorState): string {
-  const trackName = document.tracks.find(({ id }) => id === armedTrackId)?.name ?? 'a new track';
-  return `on ${trackName} at bar\u00a0${selectedBar + 1}`;
-}
 
 export function TakesSheet({ onClose }: { onClose: () => void }) {
   const { editor } = useEditorSession();
   const overlay = useOverlay(onClose);
   const document = useEditorState((state) => state.document);
-  const cellDescription = useEditorState(describeSelectedCell);
+  const trackName = useEditorState(describeArmedTrack);
+  const selectedBar = useEditorState((state) => state.selectedBar);
   const takes = useMemo(() => listTakes(document), [document]);
 
   function placeTake(audioFile: AudioFile) {
     const placement = placeAtSelectedCell(editor, audioFile);
-    const isCutAtBarLimit = hasAudioBeyondBars(placement.clip, document.project);
-    if (isCutAtBarLimit) showBarLimitToast(editor, { placement, isCutAtBarLimit });
+    if (hasAudioBeyondBars(placement.clip, document.project)) showBarLimitToast(editor, placement);
     overlay.close();
   }
 
@@ -49,7 +44,7 @@ export function TakesSheet({ onClose }: { onClose: () => void }) {
     <Sheet
       overlay={overlay}
       title="Takes"
-      subtitle={`Tap + to put one ${cellDescription}`}
+      subtitle={`Tap + to put one on ${trackName} at bar\u00a0${selectedBar + 1}`}
       isContentPanningEnabled={false}
       footer={
         <TakeList

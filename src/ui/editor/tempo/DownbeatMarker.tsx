@@ -4,10 +4,11 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { clampNumber } from '../../../domain/clamp';
 import type { BeatGrid } from '../../../domain/marker';
 import type { AudioFile } from '../../../domain/types';
+import { getAdjustableProps } from '../../accessibility/accessibilityProps';
 import { Text } from '../../components/Text';
 import { formatSeconds } from '../../format/formatSeconds';
 import { MIN_TOUCH_SIZE, radii } from '../../theme/metrics';
-import { createAdjustableProps } from '../waveformPanel/createAdjustableProps';
+import { MOVE_LABELS } from '../waveformPanel/moveLabels';
 import { panelColors } from '../waveformPanel/panelColors';
 import { useMarkerDrag } from '../waveformPanel/useMarkerDrag';
 import { convertFrameToX, isFrameVisible, type Viewport } from '../waveformPanel/viewport';
@@ -48,7 +49,8 @@ export function DownbeatMarker({
     return { transform: [{ translateX: clampNumber(x, 0, viewport.width) }] };
   });
   const isFlagFlipped = convertFrameToX(frame, viewport) > viewport.width - FLAG_SIZE;
-  const adjustableProps = createAdjustableProps({
+  const adjustableProps = getAdjustableProps({
+    ...MOVE_LABELS,
     label: 'Downbeat',
     valueText: `Bar ${barNumber} at ${formatSeconds(frame / audioFile.sampleRate, 2)}`,
     onAdjust: stepMarker,

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import type { Clip } from '../../../domain/types';
 import { recordFreeTake } from '../../../engine/freeTake/recordFreeTake';
 import { useEngine } from '../../hooks/useEngine';
-import { getClipName } from '../../messages/describeEdit';
+import { useMountEffect } from '../../hooks/useMountEffect';
+import { describeSavedTake } from '../../messages/describeEdit';
 import { runAction } from '../../messages/runAction';
 import { useRootNavigation } from '../../navigation/routes';
 import { showNewLayerToast } from '../toasts/showTakeToast';
@@ -16,14 +17,15 @@ export function FreeTakeFlow() {
   const navigation = useRootNavigation();
   const [clip, setClip] = useState<Clip | null>(null);
 
-  const recordTake = useEffectEvent(async () => {
+  async function recordTake() {
     const result = await recordFreeTake(engine, session);
     const hasUserLeft = !navigation.isFocused();
     if (hasUserLeft) return;
     if (result.isProjectDeleted) navigation.goBack();
     else setClip(result.clip);
-  });
-  useEffect(() => runAction(() => recordTake()), []);
+  }
+
+  useMountEffect(() => runAction(recordTake));
 
   function finishFlow(clipId: string) {
     setClip(null);
@@ -31,7 +33,7 @@ export function FreeTakeFlow() {
     // Undo can remove the clip while the sheet closes.
     if (!(clipId in document.clips)) return;
     const finalClip = document.clips[clipId];
-    const message = `${getClipName(document, finalClip)} saved`;
+    const message = describeSavedTake(document, { clip: finalClip, replacedClips: [] });
     showNewLayerToast(session.editor, finalClip, { message });
   }
 

@@ -40,7 +40,7 @@ export function TempoButton({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // On a narrow phone the buttons give way before the number does.
+  // On a narrow phone the buttons shrink before the number does.
   touchArea: { flexBasis: 58, flexShrink: 100, minWidth: MIN_TOUCH_SIZE, paddingLeft: 6 },
   button: {
     height: MIN_TOUCH_SIZE,

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import type { AudioFile } from '../../../domain/types';
 import { analyzeTake, type TakeAnalysis } from '../../../engine/freeTake/analyzeTake';
 import { useEngine } from '../../hooks/useEngine';
+import { useMountEffect } from '../../hooks/useMountEffect';
 import { useTask } from '../../hooks/useTask';
 import { showErrorToast } from '../../messages/runAction';
 import { useEditorSession } from '../useEditorSession';
@@ -13,7 +14,7 @@ export function useTakeAnalysis(audioFile: AudioFile, onFailure: () => void) {
   const { progress, runTask } = useTask();
   const [analysis, setAnalysis] = useState<TakeAnalysis | null>(null);
 
-  const startAnalysis = useEffectEvent(() => {
+  useMountEffect(() => {
     runTask((control) => analyzeTake(engine, audioFile, editor.getPeaks(audioFile.id), control))
       .then(setAnalysis)
       .catch((error: unknown) => {
@@ -21,7 +22,6 @@ export function useTakeAnalysis(audioFile: AudioFile, onFailure: () => void) {
         onFailure();
       });
   });
-  useEffect(() => startAnalysis(), []);
 
   return { analysis, progress: progress ?? 0 };
 }

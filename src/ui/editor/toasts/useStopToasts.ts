@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { StopEvent } from '../../../engine/transport/transportState';
-import { joinSentences, listStopDetails } from '../../messages/describeStop';
+import { joinSentences } from '../../format/joinSentences';
+import { listStopDetails } from '../../messages/describeStop';
 import { showToast } from '../../toast/showToast';
 import { useEditorSession } from '../useEditorSession';
 import { useTransportStop } from '../useTransportStop';

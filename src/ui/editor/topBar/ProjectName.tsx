@@ -29,8 +29,7 @@ export function ProjectName() {
       {isRenaming && (
         <TextInputDialog
           title="Rename project"
-          label="Name"
-          initialValue={name}
+          initialName={name}
           onSubmit={(text) => editor.applyEdit((draft) => renameProject(draft, text))}
           onClose={() => setIsRenaming(false)}
         />

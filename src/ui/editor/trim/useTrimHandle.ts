@@ -1,9 +1,10 @@
 import { useCallback } from 'react';
 import { getBeatPosition, type MarkerLimits } from '../../../domain/marker';
 import type { SnapMode } from '../../../domain/trim';
+import { getAdjustableProps } from '../../accessibility/accessibilityProps';
 import { formatSeconds } from '../../format/formatSeconds';
 import type { BarGrid } from '../waveformPanel/beatLines';
-import { createAdjustableProps } from '../waveformPanel/createAdjustableProps';
+import { MOVE_LABELS } from '../waveformPanel/moveLabels';
 import { useMarkerDrag } from '../waveformPanel/useMarkerDrag';
 import type { Viewport } from '../waveformPanel/viewport';
 import { formatBeatLabel } from './formatTrim';
@@ -39,7 +40,8 @@ export function useTrimHandle(
     onRelease,
   });
   const beatLabel = formatBeatLabel(Math.round(getBeatPosition(frame, grid)), grid.beatsPerBar);
-  const adjustableProps = createAdjustableProps({
+  const adjustableProps = getAdjustableProps({
+    ...MOVE_LABELS,
     label: `Trim ${edge}`,
     valueText: isFree ? formatSeconds((frame - grid.originFrame) / sampleRate, 3) : beatLabel,
     onAdjust: stepMarker,

@@ -4,11 +4,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import { clampNumber } from '../../../domain/clamp';
 import type { AudioFile, FrameRange } from '../../../domain/types';
+import { getAdjustableProps } from '../../accessibility/accessibilityProps';
 import { formatClockTime } from '../../format/formatClockTime';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
-import { createAdjustableProps } from './createAdjustableProps';
+import { MOVE_LABELS } from './moveLabels';
 import type { ViewportActions } from './useViewport';
 import {
   convertFrameToX,
@@ -54,7 +55,8 @@ export function Overview({ audioFile, fullRange, viewport, actions, width }: Ove
     clampNumber(convertFrameToX(frame, overview), 0, width),
   );
   const thumbWidth = Math.max(endX - startX, MIN_THUMB_WIDTH);
-  const adjustableProps = createAdjustableProps({
+  const adjustableProps = getAdjustableProps({
+    ...MOVE_LABELS,
     label: 'Visible part',
     valueText: `From ${formatClockTime(visibleRange.startFrame / audioFile.sampleRate)}`,
     onAdjust: (direction) => scrollByPoints((-direction * viewport.width) / 2),

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { AudioFile } from '../../../domain/types';
-import { WAVEFORM_BAR_SPACING } from '../../components/buildWaveformPath';
+import { WAVEFORM_COLUMN_SPACING } from '../../components/buildWaveformPath';
 import { Waveform } from '../../components/Waveform';
 import { useDetailPeaks } from './useDetailPeaks';
 import { useNormalizationGain } from './useNormalizationGain';
@@ -23,10 +23,10 @@ export function ViewportWaveform({
 }: ViewportWaveformProps) {
   const detail = useDetailPeaks(audioFile, viewport);
   const normalizationGain = useNormalizationGain(audioFile.id);
-  // Starting on a multiple of the bar spacing keeps each bar's height while the view scrolls.
-  const spacingFrames = WAVEFORM_BAR_SPACING * viewport.framesPerPoint;
+  // Starting on a multiple of the spacing keeps each column's height while the view scrolls.
+  const spacingFrames = WAVEFORM_COLUMN_SPACING * viewport.framesPerPoint;
   const startFrame = Math.floor(viewport.startFrame / spacingFrames) * spacingFrames;
-  const width = viewport.width + 2 * WAVEFORM_BAR_SPACING;
+  const width = viewport.width + 2 * WAVEFORM_COLUMN_SPACING;
   const endFrame = startFrame + width * viewport.framesPerPoint;
 
   return (

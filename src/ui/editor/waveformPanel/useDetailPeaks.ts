@@ -3,13 +3,13 @@ import { clampNumber } from '../../../domain/clamp';
 import { PEAKS_PER_SECOND } from '../../../domain/limits';
 import type { AudioFile } from '../../../domain/types';
 import { readSampleMagnitudes } from '../../../engine/waveform/readSampleMagnitudes';
-import { WAVEFORM_BAR_SPACING } from '../../components/buildWaveformPath';
+import { WAVEFORM_COLUMN_SPACING } from '../../components/buildWaveformPath';
 import { useEngine } from '../../hooks/useEngine';
 import { runAction } from '../../messages/runAction';
 import { useEditorSession } from '../useEditorSession';
 import { getVisibleRange, type Viewport } from './viewport';
 
-/** Samples are read in whole blocks, with one to spare on each side for scrolling. */
+/** Samples are read in whole blocks, with one extra on each side for scrolling. */
 const BLOCK_FRAME_COUNT = 8192;
 
 interface DetailPeaks {
@@ -19,14 +19,14 @@ interface DetailPeaks {
   framesPerPeak: number;
 }
 
-/** Returns the stored peaks, or the visible samples where one peak is wider than a drawn bar. */
+/** Returns the stored peaks, or the visible samples where one peak is wider than a column. */
 export function useDetailPeaks(audioFile: AudioFile, viewport: Viewport): DetailPeaks {
   const { fileStore } = useEngine().services;
   const { editor } = useEditorSession();
   const [samples, setSamples] = useState<DetailPeaks | null>(null);
 
   const framesPerPeak = audioFile.sampleRate / PEAKS_PER_SECOND;
-  const isZoomedIn = viewport.framesPerPoint * WAVEFORM_BAR_SPACING < framesPerPeak;
+  const isZoomedIn = viewport.framesPerPoint * WAVEFORM_COLUMN_SPACING < framesPerPeak;
   const clampToFile = (frame: number) => clampNumber(frame, 0, audioFile.frames);
   const getBlockFrame = (frame: number, blockOffset: number) =>
     clampToFile((Math.floor(frame / BLOCK_FRAME_COUNT) + blockOffset) * BLOCK_FRAME_COUNT);

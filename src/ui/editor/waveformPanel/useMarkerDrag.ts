@@ -13,7 +13,7 @@ import { useHaptics } from '../useHaptics';
 import { convertXToFrame, type Viewport } from './viewport';
 
 /** At 0, Android starts the drag on touch down, and a mere touch would snap the marker. */
-const MIN_DRAG_POINTS = 2;
+const MIN_DRAG_DISTANCE = 2;
 const ACCESSIBILITY_STEP_POINTS = 4;
 
 interface MarkerDragOptions {
@@ -35,7 +35,7 @@ export function useMarkerDrag(options: MarkerDragOptions) {
   const { testId, frame, snapDistance, viewport, onFrameChange, onRelease } = options;
   const { minFrame, maxFrame } = options.limits;
   const { originFrame, framesPerBeat } = options.grid;
-  const playHaptic = useHaptics();
+  const playHapticEffect = useHaptics();
   const animatedFrame = useSharedValue(frame);
   const dragStartFrame = useSharedValue(frame);
   const [isDragging, setIsDragging] = useState(false);
@@ -54,9 +54,9 @@ export function useMarkerDrag(options: MarkerDragOptions) {
     () =>
       Gesture.Pan()
         .withTestId(testId)
-        .minDistance(MIN_DRAG_POINTS)
+        .minDistance(MIN_DRAG_DISTANCE)
         .onBegin(() => {
-          // A marker outside the viewport may be drawn at its edge, and is picked up there.
+          // A marker outside the viewport may be drawn at its edge, and its drag starts there.
           const visibleEndFrame = convertXToFrame(viewport.width, viewport);
           dragStartFrame.set(
             clampNumber(animatedFrame.get(), viewport.startFrame, visibleEndFrame),
@@ -73,7 +73,7 @@ export function useMarkerDrag(options: MarkerDragOptions) {
           if (target.frame === animatedFrame.get()) return;
           animatedFrame.set(target.frame);
           scheduleOnRN(onFrameChange, target.frame);
-          if (target.isSnapped) scheduleOnRN(playHaptic, 'snap');
+          if (target.isSnapped) scheduleOnRN(playHapticEffect, 'snap');
         })
         .onFinalize(() => scheduleOnRN(handleRelease)),
     [
@@ -85,7 +85,7 @@ export function useMarkerDrag(options: MarkerDragOptions) {
       minFrame,
       onFrameChange,
       originFrame,
-      playHaptic,
+      playHapticEffect,
       snapDistance,
       testId,
       viewport,

@@ -3,12 +3,12 @@ import { getClipRange } from '../../../../domain/clip';
 import { getAudioFileName } from '../../../../domain/names';
 import type { Clip } from '../../../../domain/types';
 import { selectClip } from '../../../../engine/editor/selectionCommands';
+import { getAccessibilityActionProps } from '../../../accessibility/accessibilityProps';
 import { useEditorSession, useEditorState } from '../../useEditorSession';
 import { BarRangeButton } from '../BarRangeButton';
 import { describeBars } from '../describeBars';
 import type { GridScale } from '../geometry/dragTargets';
 import { getBlockStyle } from '../geometry/rangeStyles';
-import { getAccessibilityActionProps } from '../getAccessibilityActionProps';
 import { ClipBody } from './ClipBody';
 import { listClipActions } from './listClipActions';
 

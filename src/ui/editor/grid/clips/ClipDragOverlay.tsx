@@ -19,7 +19,7 @@ interface ClipDragOverlayProps {
   mountedClips: ClipBounds[];
 }
 
-/** Shows where a dragged clip came from, what it will replace and where it will land. */
+/** Shows a dragged clip's origin, its target and the clips that it will replace. */
 export function ClipDragOverlay({ view, target, delta, mountedClips }: ClipDragOverlayProps) {
   const { region, scale } = view;
   const styles = useStyles();

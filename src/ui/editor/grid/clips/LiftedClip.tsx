@@ -11,7 +11,7 @@ import type { GridPoint, GridScale } from '../geometry/dragTargets';
 import { getOutlineStyle } from '../geometry/getOutlineStyle';
 import { getBlockStyle } from '../geometry/rangeStyles';
 
-/** Leaves the landing outline visible below a clip that is exactly over it. */
+/** Leaves the target's outline visible below a clip that is exactly over it. */
 const LIFT_HEIGHT = 8;
 const LIFT_MS = 120;
 

@@ -4,7 +4,7 @@ import type { Clip } from '../../../../domain/types';
 import { dropClip } from '../../../../engine/editor/dropClip';
 import type { Editor } from '../../../../engine/editor/editor';
 import { selectClip } from '../../../../engine/editor/selectionCommands';
-import type { AccessibilityAction } from '../getAccessibilityActionProps';
+import type { AccessibilityAction } from '../../../accessibility/accessibilityProps';
 
 /** The steps of a drag and of the edge handles. */
 export function listClipActions(

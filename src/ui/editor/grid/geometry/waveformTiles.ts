@@ -1,5 +1,5 @@
 import type { BarRange } from '../../../../domain/types';
-import { WAVEFORM_BAR_SPACING } from '../../../components/buildWaveformPath';
+import { WAVEFORM_COLUMN_SPACING } from '../../../components/buildWaveformPath';
 import { getBarsPerTile } from './zoom';
 
 /** Its bars are fractional and count from the clip's start. */
@@ -15,7 +15,8 @@ export function listWaveformTiles(
   barWidth: number,
 ): WaveformTile[] {
   const barsPerTile = getBarsPerTile(barWidth);
-  const columnsPerBar = Math.floor((barsPerTile * barWidth) / WAVEFORM_BAR_SPACING) / barsPerTile;
+  const columnsPerBar =
+    Math.floor((barsPerTile * barWidth) / WAVEFORM_COLUMN_SPACING) / barsPerTile;
   const firstBar = Math.floor(mountedRange.startBar / barsPerTile) * barsPerTile;
 
   const tiles: WaveformTile[] = [];
@@ -24,7 +25,7 @@ export function listWaveformTiles(
     const columnCount = Math.floor(barCount * columnsPerBar);
     if (columnCount < 1) break;
     const endBar = startBar + columnCount / columnsPerBar;
-    tiles.push({ startBar, endBar, width: columnCount * WAVEFORM_BAR_SPACING });
+    tiles.push({ startBar, endBar, width: columnCount * WAVEFORM_COLUMN_SPACING });
   }
   return tiles;
 }

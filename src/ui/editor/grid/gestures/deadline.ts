@@ -1,7 +1,7 @@
 import type { SharedValue } from 'react-native-reanimated';
 
 /** A press this soon after the end of a gesture comes from the same touch. */
-export const SAME_TOUCH_MS = 100;
+export const PRESS_BLOCK_MS = 100;
 
 export function setDeadline(deadlineMs: SharedValue<number>, delayMs: number): void {
   'worklet';

@@ -5,7 +5,7 @@ import { useClipDrag } from './useClipDrag';
 import { useClipResize } from './useClipResize';
 import { usePinchGesture } from './usePinchGesture';
 import { useScrollGesture } from './useScrollGesture';
-import { DRAG_MIN_DISTANCE } from './useSnappingDrag';
+import { MIN_DRAG_DISTANCE } from './useSnappingDrag';
 
 const CLIP_HOLD_MS = 250;
 /** iOS fails a hold after more than 10 points of movement, but activates it at exactly 10. */
@@ -28,8 +28,8 @@ export function useLaneGestures(
 
   // In order of priority. Each drag fails at once when its touch is not on a handle or a clip.
   const oneFingerGesture = Gesture.Exclusive(
-    resize.gesture.minDistance(DRAG_MIN_DISTANCE).withTestId('clip-resize'),
-    immediateDrag.gesture.minDistance(DRAG_MIN_DISTANCE).withTestId('selected-clip-drag'),
+    resize.gesture.minDistance(MIN_DRAG_DISTANCE).withTestId('clip-resize'),
+    immediateDrag.gesture.minDistance(MIN_DRAG_DISTANCE).withTestId('selected-clip-drag'),
     holdDrag.gesture
       .activateAfterLongPress(CLIP_HOLD_MS)
       .minDistance(HOLD_MIN_DISTANCE)

@@ -4,7 +4,7 @@ import { getMaxScrollX, getMaxScrollY, type GridLayout } from '../geometry/gridL
 import { applyOverscrollFriction } from '../geometry/scrollPhysics';
 import { constrainScroll, startFling } from '../viewport/scrollAnimations';
 import { useViewport } from '../viewport/useViewport';
-import { isBeforeDeadline, SAME_TOUCH_MS, setDeadline } from './deadline';
+import { isBeforeDeadline, PRESS_BLOCK_MS, setDeadline } from './deadline';
 
 const ACTIVE_OFFSET: [number, number] = [-10, 10];
 
@@ -48,7 +48,7 @@ export function useScrollGesture(axis: 'x' | 'y', layout: GridLayout): PanGestur
       startOffset.set(null);
       if (!hasScrolled && !hasStoppedFling.get()) return;
 
-      setDeadline(pressBlockDeadlineMs, SAME_TOUCH_MS);
+      setDeadline(pressBlockDeadlineMs, PRESS_BLOCK_MS);
       if (hasScrolled && isReleased) {
         const velocity = isHorizontal ? -velocityX : -velocityY;
         setDeadline(flingDeadlineMs, startFling(offset, velocity, getMaxOffset()));

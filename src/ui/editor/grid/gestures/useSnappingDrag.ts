@@ -12,12 +12,12 @@ import type { GridPoint } from '../geometry/dragTargets';
 import { getMaxScrollX, type GridLayout } from '../geometry/gridLayout';
 import { constrainScroll } from '../viewport/scrollAnimations';
 import { useViewport } from '../viewport/useViewport';
-import { SAME_TOUCH_MS, setDeadline } from './deadline';
+import { PRESS_BLOCK_MS, setDeadline } from './deadline';
 import { useDragTracker } from './useDragTracker';
 import { useEdgeScroll } from './useEdgeScroll';
 
 /** A finger that moves less than this is tapping. */
-export const DRAG_MIN_DISTANCE = 8;
+export const MIN_DRAG_DISTANCE = 8;
 /** The last visible bar line lies in the edge zone, and a finger rests on it before it lifts. */
 const DEFAULT_EDGE_SCROLL_DELAY_MS = 750;
 
@@ -108,7 +108,7 @@ export function useSnappingDrag<Source, Target extends object>(
       scheduleOnRN(finishDrag, isReleased ? latestTarget.get() : null);
       latestTarget.set(null);
       isDragging.set(false);
-      setDeadline(pressBlockDeadlineMs, SAME_TOUCH_MS);
+      setDeadline(pressBlockDeadlineMs, PRESS_BLOCK_MS);
     });
 
   useEdgeScroll({

@@ -27,8 +27,7 @@ export function TrackOverlays({ overlay: { kind, track }, onChange }: TrackOverl
   return (
     <TextInputDialog
       title="Rename track"
-      label="Name"
-      initialValue={track.name}
+      initialName={track.name}
       onSubmit={(name) => editor.applyEdit((draft) => renameTrack(draft, track.id, name))}
       onClose={closeOverlay}
     />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { Track } from '../../../../domain/types';
+import { getAccessibilityActionProps } from '../../../accessibility/accessibilityProps';
 import { Pressable } from '../../../components/Pressable';
 import { Text } from '../../../components/Text';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
@@ -7,7 +8,6 @@ import { trackColors } from '../../../theme/theme';
 import { useEditorState } from '../../useEditorSession';
 import { PRESS_DELAY_MS } from '../BarRangeButton';
 import { usePressGuard } from '../gestures/usePressGuard';
-import { getAccessibilityActionProps } from '../getAccessibilityActionProps';
 
 interface TrackTitleProps {
   track: Track;

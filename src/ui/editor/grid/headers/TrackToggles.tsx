@@ -10,7 +10,7 @@ import { MIN_TOUCH_SIZE, radii } from '../../../theme/metrics';
 import { useEditorSession, useEditorState } from '../../useEditorSession';
 import { usePressGuard } from '../gestures/usePressGuard';
 
-const flagButtons = {
+const BUTTON_BY_FLAG = {
   muted: { verb: 'Mute', caption: 'M', activeColor: 'background' },
   solo: { verb: 'Solo', caption: 'S', activeColor: 'onAccent' },
 } as const;
@@ -49,12 +49,12 @@ export function FlagButton({
   track,
   flag,
   onLongPress,
-}: TrackToggleProps & { flag: keyof typeof flagButtons }) {
+}: TrackToggleProps & { flag: keyof typeof BUTTON_BY_FLAG }) {
   const styles = useStyles();
   const guardPress = usePressGuard();
   const { editor } = useEditorSession();
   const isTakeActive = useEditorState((state) => state.isTakeActive);
-  const { verb, caption, activeColor } = flagButtons[flag];
+  const { verb, caption, activeColor } = BUTTON_BY_FLAG[flag];
   const isOn = track[flag];
   const toggleFlag = () => runAction(() => toggleTrackFlag(editor, track.id, flag));
 

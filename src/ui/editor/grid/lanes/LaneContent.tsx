@@ -16,7 +16,7 @@ interface LaneContentProps {
   view: GridView;
   loop: BarRange | null;
   selectedClipId: string | null;
-  /** Where the clip that is being dragged would land. */
+  /** Null unless a clip is being dragged. */
   dropTarget: ClipBounds | null;
 }
 

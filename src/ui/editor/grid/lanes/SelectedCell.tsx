@@ -1,5 +1,6 @@
 import Mic from 'lucide-react-native/icons/mic';
 import { View } from 'react-native';
+import { findArmedTrack } from '../../../../engine/editor/editorState';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii } from '../../../theme/metrics';
 import { lightTheme } from '../../../theme/theme';
@@ -15,14 +16,12 @@ import { getBarsPerCell } from '../geometry/zoom';
 export function SelectedCell({ scale, clips }: { scale: GridScale; clips: ClipBounds[] }) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const trackIndex = useEditorState(({ document, armedTrackId }) =>
-    document.tracks.findIndex(({ id }) => id === armedTrackId),
-  );
+  const trackIndex = useEditorState((state) => findArmedTrack(state)?.order);
   const selectedBar = useEditorState((state) => state.selectedBar);
   // A take that begins during playback starts at a bar of its own.
   const startBar = useTransportState((state) => state.liveTake?.cell.barIndex) ?? selectedBar;
   const hasLiveClip = useTransportState(isLiveClipVisible);
-  if (trackIndex < 0 || hasLiveClip) return null;
+  if (trackIndex === undefined || hasLiveClip) return null;
 
   const isCovered = findClipAtPoint(clips, { bar: startBar, track: trackIndex }) !== null;
   const hasIcon = getBarsPerCell(scale.barWidth) === 1;

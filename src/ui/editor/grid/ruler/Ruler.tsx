@@ -5,7 +5,7 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { intersectRanges, splitRange } from '../geometry/barRanges';
 import { LANE_INSET, RULER_HEIGHT } from '../geometry/gridLayout';
 import { getBarsPerCell } from '../geometry/zoom';
-import { DRAG_MIN_DISTANCE } from '../gestures/useSnappingDrag';
+import { MIN_DRAG_DISTANCE } from '../gestures/useSnappingDrag';
 import { ScrolledBars } from '../viewport/ScrolledBars';
 import type { GridView } from '../viewport/useGridView';
 import { LoopRange } from './LoopRange';
@@ -26,7 +26,7 @@ export function Ruler({ view: { layout, region, scale }, loop, loopGesture }: Ru
   return (
     <View style={styles.ruler}>
       <VisibleBarsControl layout={layout} />
-      <GestureDetector gesture={loopGesture.minDistance(DRAG_MIN_DISTANCE).withTestId('loop-drag')}>
+      <GestureDetector gesture={loopGesture.minDistance(MIN_DRAG_DISTANCE).withTestId('loop-drag')}>
         <View collapsable={false} style={styles.viewport}>
           <ScrolledBars height={RULER_HEIGHT} canScrollVertically={false}>
             {cells.map((cell) => (

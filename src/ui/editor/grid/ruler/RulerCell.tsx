@@ -2,12 +2,12 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BarRange } from '../../../../domain/types';
 import { seekOnRuler, setLoopEnd, setLoopStart } from '../../../../engine/rulerCommands';
+import { getAccessibilityActionProps } from '../../../accessibility/accessibilityProps';
 import { runAction } from '../../../messages/runAction';
 import { useEditorSession } from '../../useEditorSession';
 import { BarRangeButton } from '../BarRangeButton';
 import { describeBars } from '../describeBars';
 import { getRangeStyle } from '../geometry/rangeStyles';
-import { getAccessibilityActionProps } from '../getAccessibilityActionProps';
 import { BarNumber } from './BarNumber';
 
 export const RulerCell = memo(function RulerCell({

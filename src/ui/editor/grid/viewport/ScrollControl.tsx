@@ -2,9 +2,9 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { clampNumber } from '../../../../domain/clamp';
 import {
-  getAccessibilityActionProps,
+  getAdjustableProps,
   type AccessibilityAction,
-} from '../getAccessibilityActionProps';
+} from '../../../accessibility/accessibilityProps';
 import { animateScroll } from './scrollAnimations';
 
 interface ScrollControlProps {
@@ -26,7 +26,7 @@ export function ScrollControl({
   viewportSize,
   getExtent,
   onScroll,
-  otherActions = [],
+  otherActions,
 }: ScrollControlProps) {
   function scrollByPage(direction: 1 | -1) {
     const { itemSize, maxOffset } = getExtent();
@@ -45,14 +45,13 @@ export function ScrollControl({
 
   return (
     <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={`Visible ${itemName}`}
-      {...getAccessibilityActionProps([
-        { name: 'increment', label: `Next ${itemName}`, onPerform: () => scrollByPage(1) },
-        { name: 'decrement', label: `Previous ${itemName}`, onPerform: () => scrollByPage(-1) },
-        ...otherActions,
-      ])}
+      {...getAdjustableProps({
+        label: `Visible ${itemName}`,
+        incrementLabel: `Next ${itemName}`,
+        decrementLabel: `Previous ${itemName}`,
+        onAdjust: scrollByPage,
+        otherActions,
+      })}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { BarRange } from '../../../../domain/types';
+import { findArmedTrack } from '../../../../engine/editor/editorState';
 import { useEditorSession, useEditorState, useTransportState } from '../../useEditorSession';
 import { getClipBounds } from '../geometry/clipBounds';
 import type { GridLayout } from '../geometry/gridLayout';
@@ -35,8 +36,7 @@ export function useSelectionReveal(layout: GridLayout): void {
   }
 
   const revealArmedTrack = useEffectEvent(() => {
-    const { tracks } = editor.store.getState().document;
-    const armedTrack = tracks.find(({ id }) => id === armedTrackId);
+    const armedTrack = findArmedTrack(editor.store.getState());
     if (armedTrack) revealTrack(armedTrack.order);
   });
 

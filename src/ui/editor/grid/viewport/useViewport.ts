@@ -6,7 +6,7 @@ import { createRequiredContext } from '../../../hooks/createRequiredContext';
  * What changes on every frame, and so stays out of React. The ruler, the headers and the lanes are
  * all positioned from these values, which locks them together as separate scroll views cannot.
  */
-export interface Viewport {
+export interface GridViewport {
   scrollX: SharedValue<number>;
   scrollY: SharedValue<number>;
   barWidth: SharedValue<number>;
@@ -20,10 +20,11 @@ export interface Viewport {
   flingDeadlineMsByAxis: Record<'x' | 'y', SharedValue<number>>;
 }
 
-export const [ViewportProvider, useViewport] = createRequiredContext<Viewport>('ViewportProvider');
+export const [GridViewportProvider, useViewport] =
+  createRequiredContext<GridViewport>('GridViewportProvider');
 
 /** Returns the same object on every render. */
-export function useViewportValues(initialBarWidth: number): Viewport {
+export function useGridViewportValues(initialBarWidth: number): GridViewport {
   const [viewport] = useState({
     scrollX: useSharedValue(0),
     scrollY: useSharedValue(0),

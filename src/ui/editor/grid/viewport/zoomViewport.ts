@@ -1,9 +1,13 @@
 import type { GridLayout } from '../geometry/gridLayout';
 import { scaleZoom } from '../geometry/zoom';
-import type { Viewport } from './useViewport';
+import type { GridViewport } from './useViewport';
 
 /** Zooms at once, around the viewport's left edge. */
-export function zoomViewport({ scrollX, barWidth }: Viewport, scale: number, layout: GridLayout) {
+export function zoomViewport(
+  { scrollX, barWidth }: GridViewport,
+  scale: number,
+  layout: GridLayout,
+) {
   const startZoom = { scrollX: scrollX.get(), barWidth: barWidth.get() };
   const zoom = scaleZoom(startZoom, { scale, startFocalX: 0, focalX: 0 }, layout);
   barWidth.set(zoom.barWidth);
