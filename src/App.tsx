@@ -1,9 +1,9 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { ErrorBoundary } from 'react-error-boundary';
 import type { Services } from './services/services';
-import { OverlayHost } from './ui/components/OverlayHost';
 import { EngineProvider } from './ui/hooks/useEngine';
 import { RootNavigator } from './ui/navigation/RootNavigator';
+import { OverlayHost } from './ui/overlays/OverlayHost';
 import { MicrophoneAccessHost } from './ui/permission/MicrophoneAccessHost';
 import { DatabaseErrorScreen, RenderErrorScreen } from './ui/startup/ErrorScreens';
 import { LoadingScreen } from './ui/startup/LoadingScreen';

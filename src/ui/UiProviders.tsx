@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
-import { DoubleTapGuardHost } from './components/DoubleTapGuardHost';
+import { DoubleTapGuardHost } from './doubleTap/DoubleTapGuardHost';
 import { createPaperTheme } from './theme/createPaperTheme';
 import { createThemedStyles } from './theme/createThemedStyles';
 import { useAppFonts } from './theme/useAppFonts';

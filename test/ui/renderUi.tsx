@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, renderAsync } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { OverlayHost } from '../../src/ui/components/OverlayHost';
+import { OverlayHost } from '../../src/ui/overlays/OverlayHost';
 import { TRANSITION_MS } from '../../src/ui/theme/metrics';
 import { UiProviders } from '../../src/ui/UiProviders';
 

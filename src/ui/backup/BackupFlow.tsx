@@ -1,9 +1,9 @@
 import { backUpProjects } from '../../engine/backup/backUpProjects';
-import { TaskDialog } from '../components/TaskDialog';
-import { useTaskDialog } from '../components/useTaskDialog';
 import { formatNames } from '../format/formatNames';
 import { useEngine } from '../hooks/useEngine';
 import { useMountEffect } from '../hooks/useMountEffect';
+import { TaskDialog } from '../overlays/TaskDialog';
+import { useTaskDialog } from '../overlays/useTaskDialog';
 import { describeProjects } from './describeProjects';
 
 interface BackupFlowProps {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { restoreBackup } from '../../engine/backup/restoreBackup';
 import type { PickedFile } from '../../services/filePicker';
-import { TaskDialog } from '../components/TaskDialog';
-import { useTaskDialog } from '../components/useTaskDialog';
 import { useEngine } from '../hooks/useEngine';
 import { useMountEffect } from '../hooks/useMountEffect';
+import { TaskDialog } from '../overlays/TaskDialog';
+import { useTaskDialog } from '../overlays/useTaskDialog';
 import { describeProjects } from './describeProjects';
 
 /** Opens the file picker when it mounts, and restores the picked backup. */

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FieldError } from './FieldError';
+import { FieldError } from '../controls/FieldError';
 import { Text } from './Text';
 
 interface RowProps extends PropsWithChildren {

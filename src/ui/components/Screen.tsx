@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomPadding } from '../keyboard/useBottomPadding';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { Text } from './Text';
-import { useBottomPadding } from './useBottomPadding';
 
 interface ScreenProps extends PropsWithChildren {
   title?: string;

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { useFocusedInputScroll } from './useFocusedInputScroll';
+import { useFocusedInputScroll } from '../keyboard/useFocusedInputScroll';
 
 /** The scrolling column of cards in a `Screen`. It keeps the focused input above the keyboard. */
 export function ScreenScrollView({ children }: PropsWithChildren) {

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type Text as NativeText } from 'react-native';
+import { useDoubleTapGuard } from '../doubleTap/useDoubleTapGuard';
 import { useTheme } from '../theme/useTheme';
 import { Text } from './Text';
 import type { IconComponent } from './types';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 const COLORS_BY_TONE = {
   neutral: { icon: 'textMuted', tile: 'surfaceRaised' },

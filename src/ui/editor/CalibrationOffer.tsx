@@ -3,18 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { canOfferCalibration, isOverdub } from '../../domain/calibrationOffer';
 import type { OutputRoute } from '../../domain/types';
-import { ACTION_BAR_INSET, ActionBar } from '../components/ActionBar';
-import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
+import { IconButton } from '../controls/IconButton';
+import { Touchable } from '../controls/Touchable';
 import { useEngine } from '../hooks/useEngine';
 import { runAction } from '../messages/runAction';
 import { useRootNavigation } from '../navigation/routes';
 import { useOutputRoute } from '../settings/useOutputRoute';
 import { MIN_TOUCH_SIZE } from '../theme/metrics';
+import { ACTION_BAR_INSET, ActionBar } from './actions/ActionBar';
 import { useHasActionBar } from './actions/useHasActionBar';
-import { useEditorSession, useEditorState } from './useEditorSession';
-import { useTakeStart } from './useTakeStart';
+import { useEditorSession, useEditorState } from './session/useEditorSession';
+import { useTakeStart } from './session/useTakeStart';
 
 const MESSAGE_BY_ROUTE: Record<OutputRoute, string> = {
   speaker: 'Layers may sound late on the speaker',

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../components/Screen';
-import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '../keyboard/useIsKeyboardVisible';
 import { SelectionActionBar } from './actions/SelectionActionBar';
 import { CalibrationOffer } from './CalibrationOffer';
 import { EmptyProjectHint } from './EmptyProjectHint';

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { openEditorSession } from '../../engine/editorSession';
-import { OverlayHost } from '../components/OverlayHost';
 import { useEngine } from '../hooks/useEngine';
 import type { RootScreenProps } from '../navigation/routes';
+import { OverlayHost } from '../overlays/OverlayHost';
 import { EditorLayout } from './EditorLayout';
+import { EditorSessionProvider } from './session/useEditorSession';
+import { useStopOnLeave } from './session/useStopOnLeave';
 import { FreeTakeFlow } from './tempo/FreeTakeFlow';
 import { useEditToasts } from './toasts/useEditToasts';
 import { useStopToasts } from './toasts/useStopToasts';
 import { useTransportAnnouncements } from './transport/useTransportAnnouncements';
-import { EditorSessionProvider } from './useEditorSession';
-import { useStopOnLeave } from './useStopOnLeave';
 
 export function EditorScreen({ route }: RootScreenProps<'Editor'>) {
   const engine = useEngine();

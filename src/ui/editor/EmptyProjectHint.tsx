@@ -6,7 +6,7 @@ import { Text } from '../components/Text';
 import { useTheme } from '../theme/useTheme';
 import { useToastInset } from '../toast/useToastInset';
 import { useHasActionBar } from './actions/useHasActionBar';
-import { useEditorState, useTransportState } from './useEditorSession';
+import { useEditorState, useTransportState } from './session/useEditorSession';
 
 export function EmptyProjectHint() {
   const isEmpty = useEditorState((state) => listClips(state.document).length === 0);

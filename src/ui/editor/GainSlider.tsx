@@ -1,9 +1,9 @@
 import { useEffect, useRef } from 'react';
 import { MAX_GAIN } from '../../domain/limits';
 import type { ProjectDocument } from '../../domain/types';
-import { Slider, type SliderProps } from '../components/Slider';
+import { Slider, type SliderProps } from '../controls/Slider';
 import { runAction } from '../messages/runAction';
-import { useEditorSession } from './useEditorSession';
+import { useEditorSession } from './session/useEditorSession';
 
 interface GainSliderProps extends Pick<SliderProps, 'label' | 'value' | 'trackColor' | 'style'> {
   setGain: (draft: ProjectDocument, gain: number) => void;

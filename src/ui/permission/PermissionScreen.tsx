@@ -4,15 +4,15 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, type Text } from 'react-native';
 import { useAccessibilityFocus } from '../accessibility/useAccessibilityFocus';
-import { Button } from '../components/Button';
 import { Fade } from '../components/Fade';
-import { IconButton } from '../components/IconButton';
-import { Overlay } from '../components/Overlay';
 import { Screen } from '../components/Screen';
 import { StatusView } from '../components/StatusView';
-import { useOverlay } from '../components/useOverlay';
+import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
 import { useEngine } from '../hooks/useEngine';
 import { runAction } from '../messages/runAction';
+import { Overlay } from '../overlays/Overlay';
+import { useOverlay } from '../overlays/useOverlay';
 
 const TITLE = 'Recording needs\nthe microphone';
 

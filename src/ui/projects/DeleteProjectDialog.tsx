@@ -2,8 +2,8 @@ import { useState } from 'react';
 import type { ProjectSummary } from '../../domain/types';
 import { deleteProject } from '../../engine/projects/deleteProject';
 import { countAudioFiles } from '../../engine/projects/projectQueries';
-import { ConfirmDialog } from '../components/ConfirmDialog';
 import { useEngine } from '../hooks/useEngine';
+import { ConfirmDialog } from '../overlays/ConfirmDialog';
 
 interface DeleteProjectDialogProps {
   project: ProjectSummary;

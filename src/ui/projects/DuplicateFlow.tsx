@@ -1,9 +1,9 @@
 import type { ProjectSummary } from '../../domain/types';
 import { duplicateProject } from '../../engine/projects/duplicateProject';
-import { TaskDialog } from '../components/TaskDialog';
-import { useTaskDialog } from '../components/useTaskDialog';
 import { useEngine } from '../hooks/useEngine';
 import { useMountEffect } from '../hooks/useMountEffect';
+import { TaskDialog } from '../overlays/TaskDialog';
+import { useTaskDialog } from '../overlays/useTaskDialog';
 
 interface DuplicateFlowProps {
   project: ProjectSummary;

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../components/Button';
+import { Button } from '../controls/Button';
 import { runAction } from '../messages/runAction';
 import { useMicrophoneAccess } from '../permission/useMicrophoneAccess';
 import { createThemedStyles } from '../theme/createThemedStyles';

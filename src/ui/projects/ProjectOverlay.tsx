@@ -6,22 +6,22 @@ import type { ProjectSummary } from '../../domain/types';
 import { renameStoredProject } from '../../engine/projects/renameStoredProject';
 import { BackupFlow } from '../backup/BackupFlow';
 import { RestoreFlow } from '../backup/RestoreFlow';
-import { ActionSheet } from '../components/ActionSheet';
-import { TextInputDialog } from '../components/TextInputDialog';
 import type { ActionItem } from '../components/types';
 import { useEngine } from '../hooks/useEngine';
+import { ActionSheet } from '../overlays/ActionSheet';
+import { RenameDialog } from '../overlays/RenameDialog';
 import { DeleteProjectDialog } from './DeleteProjectDialog';
 import { DuplicateFlow } from './DuplicateFlow';
 
-export type OverlayRequest =
+export type ProjectOverlayRequest =
   | { kind: 'actions' | 'rename' | 'duplicate' | 'delete'; project: ProjectSummary }
   | { kind: 'backup'; projectIds: string[] }
   | { kind: 'restore' };
 
 interface ProjectOverlayProps {
-  request: OverlayRequest;
+  request: ProjectOverlayRequest;
   /** Receives the overlay that follows, or null. */
-  onChange: (request: OverlayRequest | null) => void;
+  onChange: (request: ProjectOverlayRequest | null) => void;
 }
 
 /** The sheet, dialog or flow that is open over the project list. */
@@ -55,7 +55,7 @@ export function ProjectOverlay({ request, onChange }: ProjectOverlayProps) {
       );
     case 'rename':
       return (
-        <TextInputDialog
+        <RenameDialog
           title="Rename project"
           initialName={request.project.name}
           onSubmit={(name) => renameStoredProject(engine, request.project.id, name)}

@@ -1,12 +1,12 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ProjectSummary } from '../../domain/types';
-import { Menu } from '../components/Menu';
-import type { OverlayRequest } from './ProjectOverlay';
+import { Menu } from '../overlays/Menu';
+import type { ProjectOverlayRequest } from './ProjectOverlay';
 
 interface ProjectsMenuProps {
   projects: ProjectSummary[];
-  onSelect: (request: OverlayRequest) => void;
+  onSelect: (request: ProjectOverlayRequest) => void;
 }
 
 export function ProjectsMenu({ projects, onSelect }: ProjectsMenuProps) {

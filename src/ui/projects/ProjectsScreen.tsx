@@ -4,7 +4,7 @@ import { Screen } from '../components/Screen';
 import { useEngine } from '../hooks/useEngine';
 import { EmptyProjects } from './EmptyProjects';
 import { NewProjectBar } from './NewProjectBar';
-import { ProjectOverlay, type OverlayRequest } from './ProjectOverlay';
+import { ProjectOverlay, type ProjectOverlayRequest } from './ProjectOverlay';
 import { ProjectsMenu } from './ProjectsMenu';
 import { SearchableProjects } from './SearchableProjects';
 import { useOpenEditor } from './useOpenEditor';
@@ -14,7 +14,7 @@ export function ProjectsScreen() {
   const { haptics } = useEngine().services;
   const projects = useProjects();
   const { openProject, openNewProject } = useOpenEditor();
-  const [overlayRequest, setOverlayRequest] = useState<OverlayRequest | null>(null);
+  const [overlayRequest, setOverlayRequest] = useState<ProjectOverlayRequest | null>(null);
 
   const showActions = useCallback(
     (project: ProjectSummary) => {

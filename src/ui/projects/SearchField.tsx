@@ -1,8 +1,8 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { View } from 'react-native';
-import { IconButton } from '../components/IconButton';
-import { TextInput } from '../components/TextInput';
+import { IconButton } from '../controls/IconButton';
+import { TextInput } from '../controls/TextInput';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radii } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { createClickSound } from '../../engine/playback/clickSound';
 import { Row } from '../components/Row';
-import { Slider } from '../components/Slider';
+import { Slider } from '../controls/Slider';
 import { useEngine } from '../hooks/useEngine';
 import { runAction } from '../messages/runAction';
 

@@ -3,7 +3,7 @@ import { MAX_BPM, MIN_BPM } from '../../domain/limits';
 import { parseDecimal } from '../../domain/numbers';
 import { Card } from '../components/Card';
 import { Row } from '../components/Row';
-import { Switch } from '../components/Switch';
+import { Switch } from '../controls/Switch';
 import { useEngine } from '../hooks/useEngine';
 import { runAction } from '../messages/runAction';
 import { NumberSettingRow } from './NumberSettingRow';

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { clampNumber } from '../../domain/clamp';
 import { Row } from '../components/Row';
-import { Stepper } from '../components/Stepper';
+import { Stepper } from '../controls/Stepper';
 import { describeError } from '../messages/describeError';
 
 interface NumberSettingRowProps {

@@ -1,8 +1,8 @@
 import { Keyboard } from 'react-native';
 import { Card } from '../components/Card';
-import { RowButton } from '../components/RowButton';
 import { Screen } from '../components/Screen';
 import { ScreenScrollView } from '../components/ScreenScrollView';
+import { RowButton } from '../controls/RowButton';
 import { useRootNavigation } from '../navigation/routes';
 import { LatencyRow } from './LatencyRow';
 import { MetronomeVolumeRow } from './MetronomeVolumeRow';

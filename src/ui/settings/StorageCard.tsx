@@ -6,12 +6,12 @@ import {
   type StorageUsage,
 } from '../../engine/storageUsage';
 import { Card } from '../components/Card';
-import { ConfirmDialog } from '../components/ConfirmDialog';
 import { Row } from '../components/Row';
-import { RowButton } from '../components/RowButton';
+import { RowButton } from '../controls/RowButton';
 import { formatByteSize } from '../format/formatByteSize';
 import { formatCount } from '../format/formatCount';
 import { useEngine } from '../hooks/useEngine';
+import { ConfirmDialog } from '../overlays/ConfirmDialog';
 import { showToast } from '../toast/showToast';
 import { StorageMeter } from './StorageMeter';
 

@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { FallbackProps } from 'react-error-boundary';
-import { Button } from '../components/Button';
 import { Screen } from '../components/Screen';
 import { StatusView } from '../components/StatusView';
+import { Button } from '../controls/Button';
 
 interface RetryScreenProps {
   title: string;

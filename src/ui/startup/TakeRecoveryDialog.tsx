@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { getAudioFileName } from '../../domain/names';
 import type { TakeRecovery } from '../../engine/recording/recoverPendingTakes';
-import { Button } from '../components/Button';
-import { Dialog } from '../components/Dialog';
 import { Text } from '../components/Text';
-import { useOverlay } from '../components/useOverlay';
+import { Button } from '../controls/Button';
 import { useEngine } from '../hooks/useEngine';
+import { Dialog } from '../overlays/Dialog';
+import { useOverlay } from '../overlays/useOverlay';
 
 function describeRecovery(recovery: TakeRecovery): string {
   if (recovery.status === 'failed') {

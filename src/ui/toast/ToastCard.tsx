@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
-import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
-import { useDoubleTapGuard } from '../components/useDoubleTapGuard';
+import { IconButton } from '../controls/IconButton';
+import { Touchable } from '../controls/Touchable';
+import { useDoubleTapGuard } from '../doubleTap/useDoubleTapGuard';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radii } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';

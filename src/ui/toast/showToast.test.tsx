@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { renderUi } from '../../../test/ui/renderUi';
+import { finishTransition, renderUi } from '../../../test/ui/renderUi';
 import { hideTaggedToast, showToast } from './showToast';
 
 jest.useFakeTimers();
@@ -40,6 +40,18 @@ it('keeps a persistent toast past the timeout', () => {
   act(() => jest.advanceTimersByTime(10_000));
 
   expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+it.each(['Undo', 'Dismiss'])('keeps a touch on %s that moves slightly', async (name) => {
+  const actions = [{ label: 'Undo', onPress: jest.fn() }];
+  act(() => showToast({ message: 'Replaced Take 1', actions, isPersistent: true }));
+  await finishTransition();
+
+  const canSwipeTakeOver = screen
+    .getByRole('button', { name })
+    .props.onResponderTerminationRequest();
+
+  expect(canSwipeTakeOver).toBe(false);
 });
 
 describe('a tagged persistent toast', () => {

@@ -5,12 +5,12 @@ import { getLoopRange } from '../../../domain/document';
 import { deleteBars, duplicateBars, insertEmptyBars } from '../../../domain/edits/barEdits';
 import type { BarRange, CreateId, ProjectDocument } from '../../../domain/types';
 import { clearSelectedItem } from '../../../engine/editor/selectionCommands';
-import { ActionBar } from '../../components/ActionBar';
 import { formatBarRange } from '../../format/formatBarRange';
 import { formatCount } from '../../format/formatCount';
 import { runAction } from '../../messages/runAction';
-import { showEditToast } from '../showEditToast';
-import { useEditorSession, useEditorState } from '../useEditorSession';
+import { useEditorSession, useEditorState } from '../session/useEditorSession';
+import { showEditToast } from '../toasts/showEditToast';
+import { ActionBar } from './ActionBar';
 
 type BarEdit = (draft: ProjectDocument, range: BarRange, createId: CreateId) => void;
 

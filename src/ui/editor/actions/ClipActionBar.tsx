@@ -7,12 +7,12 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState } from 'react';
 import { deleteClip, splitClip } from '../../../domain/edits/clipEdits';
 import { copyClip, duplicateClipRight } from '../../../engine/editor/clipCommands';
-import { ActionBar } from '../../components/ActionBar';
 import { getClipName } from '../../messages/describeEdit';
 import { runAction } from '../../messages/runAction';
-import { showEditToast } from '../showEditToast';
+import { useEditorSession } from '../session/useEditorSession';
+import { showEditToast } from '../toasts/showEditToast';
 import { TrimSheet } from '../trim/TrimSheet';
-import { useEditorSession } from '../useEditorSession';
+import { ActionBar } from './ActionBar';
 import { GainActionBar } from './GainActionBar';
 
 interface ClipActionBarProps {

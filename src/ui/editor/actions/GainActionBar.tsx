@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { setClipGain } from '../../../domain/edits/clipEdits';
-import { ActionBar } from '../../components/ActionBar';
 import { Text } from '../../components/Text';
 import { GainSlider } from '../GainSlider';
-import { useEditorSession, useEditorState } from '../useEditorSession';
+import { useEditorSession, useEditorState } from '../session/useEditorSession';
+import { ActionBar } from './ActionBar';
 
 export function GainActionBar({ clipId, onClose }: { clipId: string; onClose: () => void }) {
   const { editor } = useEditorSession();

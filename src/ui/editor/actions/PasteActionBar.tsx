@@ -3,11 +3,11 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { StyleSheet, View } from 'react-native';
 import type { Clip } from '../../../domain/types';
 import { discardCopiedClip, pasteAtSelectedCell } from '../../../engine/editor/clipCommands';
-import { ActionBar } from '../../components/ActionBar';
 import { Text } from '../../components/Text';
 import { describeArmedTrack, getClipName } from '../../messages/describeEdit';
 import { runAction } from '../../messages/runAction';
-import { useEditorSession, useEditorState } from '../useEditorSession';
+import { useEditorSession, useEditorState } from '../session/useEditorSession';
+import { ActionBar } from './ActionBar';
 
 export function PasteActionBar({ copiedClip }: { copiedClip: Clip }) {
   const { editor } = useEditorSession();

@@ -1,4 +1,4 @@
-import { useEditorState } from '../useEditorSession';
+import { useEditorState } from '../session/useEditorSession';
 import { BarRangeActionBar } from './BarRangeActionBar';
 import { ClipActionBar } from './ClipActionBar';
 import { PasteActionBar } from './PasteActionBar';

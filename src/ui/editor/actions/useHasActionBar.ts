@@ -1,4 +1,4 @@
-import { useEditorState } from '../useEditorSession';
+import { useEditorState } from '../session/useEditorSession';
 
 /** Whether `SelectionActionBar` draws a bar. */
 export function useHasActionBar(): boolean {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import type { ExportResult } from '../../../engine/export/exportProject';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { useDoubleTapGuard } from '../../components/useDoubleTapGuard';
+import { Button } from '../../controls/Button';
+import { ButtonRow } from '../../controls/ButtonRow';
+import { useDoubleTapGuard } from '../../doubleTap/useDoubleTapGuard';
 import type { ExportState } from './useExport';
 
 interface ExportActionsProps {

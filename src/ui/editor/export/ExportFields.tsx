@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { FILE_TYPE_BY_FORMAT, type ExportOptions } from '../../../engine/export/exportOptions';
-import { FieldLabel } from '../../components/FieldLabel';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
-import { TextField } from '../../components/TextField';
+import { FieldLabel } from '../../controls/FieldLabel';
+import { SegmentedControl } from '../../controls/SegmentedControl';
+import { TextField } from '../../controls/TextField';
 
 const FORMAT_OPTIONS = [
   { value: 'mix', label: 'Mix' },

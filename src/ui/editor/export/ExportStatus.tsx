@@ -12,7 +12,7 @@ import { formatClockTime } from '../../format/formatClockTime';
 import { formatCount } from '../../format/formatCount';
 import { formatSampleRate } from '../../format/formatSampleRate';
 import { describeError } from '../../messages/describeError';
-import { useEditorState } from '../useEditorSession';
+import { useEditorState } from '../session/useEditorSession';
 import { Notice } from './Notice';
 import type { ExportState } from './useExport';
 

@@ -2,7 +2,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import { getAudioFileName } from '../../../domain/names';
 import type { ExportSummary } from '../../../engine/export/exportSummary';
 import { formatNames } from '../../format/formatNames';
-import { useEditorState } from '../useEditorSession';
+import { useEditorState } from '../session/useEditorSession';
 import { Notice } from './Notice';
 
 /** Names the audio that is on the grid but will not be in the export. */

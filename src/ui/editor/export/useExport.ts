@@ -5,7 +5,7 @@ import { TaskCancelledError } from '../../../engine/longTask';
 import { useEngine } from '../../hooks/useEngine';
 import { useTask } from '../../hooks/useTask';
 import { trackColors } from '../../theme/theme';
-import { useEditorSession } from '../useEditorSession';
+import { useEditorSession } from '../session/useEditorSession';
 
 export type ExportState =
   | { status: 'idle' }

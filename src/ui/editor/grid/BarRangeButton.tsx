@@ -6,12 +6,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import type { BarRange } from '../../../domain/types';
-import { Pressable, type PressableProps } from '../../components/Pressable';
+import { Pressable, type PressableProps } from '../../controls/Pressable';
 import { PRESSED_OPACITY } from '../../theme/metrics';
-import { useEditorState } from '../useEditorSession';
+import { useEditorState } from '../session/useEditorSession';
 import { getBarAtOffset } from './geometry/dragTargets';
 import { usePressGuard } from './gestures/usePressGuard';
-import { useViewport } from './viewport/useViewport';
+import { useGridViewport } from './viewport/useGridViewport';
 
 /** A swipe starts within this time, so that its first cell does not flash. */
 export const PRESS_DELAY_MS = 80;
@@ -25,7 +25,7 @@ interface BarRangeButtonProps extends Omit<PressableProps, 'style' | 'onPress'> 
 
 /** A cell, a clip or a part of the ruler. It is disabled, but not dimmed, during a take. */
 export function BarRangeButton({ range, onPress, style, ...pressableProps }: BarRangeButtonProps) {
-  const { barWidth } = useViewport();
+  const { barWidth } = useGridViewport();
   const guardPress = usePressGuard();
   const isTakeActive = useEditorState((state) => state.isTakeActive);
   const touchedBarRef = useRef<number>(null);

@@ -23,7 +23,7 @@ import type { ProjectDocument } from '../../../domain/types';
 import { createTransport } from '../../../engine/transport/transport';
 import { insertPeaks } from '../../../storage/peaksRepository';
 import { EngineProvider } from '../../hooks/useEngine';
-import { EditorSessionProvider } from '../useEditorSession';
+import { EditorSessionProvider } from '../session/useEditorSession';
 import { Grid } from './Grid';
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });

@@ -2,7 +2,7 @@ import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { MAX_BAR_COUNT } from '../../../domain/limits';
-import { useEditorState } from '../useEditorSession';
+import { useEditorState } from '../session/useEditorSession';
 import {
   computeGridLayout,
   getMaxScrollY,
@@ -15,8 +15,8 @@ import { HeaderCorner } from './headers/HeaderCorner';
 import { NoTracksMessage } from './NoTracksMessage';
 import { Timeline } from './Timeline';
 import { useGridView } from './viewport/useGridView';
-import { useGridViewportValues, GridViewportProvider } from './viewport/useViewport';
-import { zoomViewport } from './viewport/zoomViewport';
+import { useGridViewportValues, GridViewportProvider } from './viewport/useGridViewport';
+import { zoomGrid } from './viewport/zoomGrid';
 
 /** The grid's share of the window until it is measured. It limits the rows of the first render. */
 const ESTIMATED_HEIGHT_RATIO = 2 / 3;
@@ -42,7 +42,7 @@ export const Grid = memo(function Grid() {
 
   function toggleHeaders() {
     const nextLayout = computeGridLayout(size, { isCollapsed: !isCollapsed, barCount, trackCount });
-    zoomViewport(viewport, getDefaultBarWidth(nextLayout) / getDefaultBarWidth(layout), nextLayout);
+    zoomGrid(viewport, getDefaultBarWidth(nextLayout) / getDefaultBarWidth(layout), nextLayout);
     const scrollY = (viewport.scrollY.get() * nextLayout.rowHeight) / layout.rowHeight;
     viewport.scrollY.set(Math.min(scrollY, getMaxScrollY(nextLayout)));
     setIsCollapsed(nextLayout.isCollapsed);

@@ -4,14 +4,14 @@ import { clampNumber } from '../../../domain/clamp';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/metrics';
 import { LANE_INSET, RULER_HEIGHT, type GridLayout } from './geometry/gridLayout';
+import { useGridViewport } from './viewport/useGridViewport';
 import { usePlayheadPosition } from './viewport/usePlayheadPosition';
-import { useViewport } from './viewport/useViewport';
 
 const KNOB_SIZE = 10;
 
 export function Playhead({ layout }: { layout: GridLayout }) {
   const styles = useStyles();
-  const { playheadBar, barWidth, scrollX, scrollY } = useViewport();
+  const { playheadBar, barWidth, scrollX, scrollY } = useGridViewport();
   const { trackCount, rowHeight, viewportHeight } = layout;
   const lanesHeight = trackCount * rowHeight;
   usePlayheadPosition();

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import { useRef } from 'react';
 import type { EditorState } from '../../../engine/editor/editorState';
-import { useEditorState } from '../useEditorSession';
+import { useEditorState } from '../session/useEditorSession';
 
 /** For a `selector` that builds a new value. It renders only when that value differs in content. */
 export function useDerivedEditorState<Value>(selector: (state: EditorState) => Value): Value {

@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 import { importAudio } from '../../../engine/import/importAudio';
 import type { TaskControl } from '../../../engine/longTask';
-import { ProgressDialog } from '../../components/ProgressDialog';
-import { useOverlay } from '../../components/useOverlay';
 import { useEngine } from '../../hooks/useEngine';
 import { useMountEffect } from '../../hooks/useMountEffect';
 import { useTask } from '../../hooks/useTask';
+import { ProgressDialog } from '../../overlays/ProgressDialog';
+import { useOverlay } from '../../overlays/useOverlay';
 import { hideTransientToast } from '../../toast/showToast';
+import { useEditorSession } from '../session/useEditorSession';
 import { showBarLimitToast } from '../toasts/showBarLimitToast';
-import { useEditorSession } from '../useEditorSession';
-import { showImportErrorToast } from './importToasts';
+import { showImportErrorToast } from './showImportErrorToast';
 
 /** Opens the file picker when it mounts, and imports the picked file at the selected cell. */
 export function ImportFlow({ onClose }: { onClose: () => void }) {

@@ -1,20 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { MAX_BAR_COUNT, MAX_BEATS_PER_BAR, MIN_BEATS_PER_BAR } from '../../../domain/limits';
 import { getSecondsPerBar } from '../../../domain/timing';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { FieldError } from '../../components/FieldError';
 import { Row } from '../../components/Row';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { Sheet } from '../../components/Sheet';
-import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
-import { TextField } from '../../components/TextField';
-import { useOverlay } from '../../components/useOverlay';
+import { Button } from '../../controls/Button';
+import { ButtonRow } from '../../controls/ButtonRow';
+import { FieldError } from '../../controls/FieldError';
+import { SegmentedControl } from '../../controls/SegmentedControl';
+import { Stepper } from '../../controls/Stepper';
+import { TextField } from '../../controls/TextField';
 import { formatBpm } from '../../format/formatBpm';
 import { formatClockTime } from '../../format/formatClockTime';
 import { formatSampleRate } from '../../format/formatSampleRate';
-import { useEditorState } from '../useEditorSession';
+import { Sheet } from '../../overlays/Sheet';
+import { useOverlay } from '../../overlays/useOverlay';
+import { useEditorState } from '../session/useEditorSession';
 import { useProjectSettingsForm } from './useProjectSettingsForm';
 
 const TIME_SIGNATURE_OPTIONS = Array.from(

@@ -7,8 +7,8 @@ import { MAX_BAR_COUNT } from '../../../domain/limits';
 import { parseName } from '../../../domain/names';
 import { parseDecimal } from '../../../domain/numbers';
 import { describeError } from '../../messages/describeError';
-import { showEditToast } from '../showEditToast';
-import { useEditorSession, useEditorState } from '../useEditorSession';
+import { useEditorSession, useEditorState } from '../session/useEditorSession';
+import { showEditToast } from '../toasts/showEditToast';
 
 interface FormValues {
   name: string;

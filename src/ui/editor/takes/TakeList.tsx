@@ -3,10 +3,10 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { getTakeRange, type TakeListItem } from '../../../domain/takeList';
 import type { AudioFile } from '../../../domain/types';
 import { createAudioFileSound } from '../../../engine/playback/audition';
-import { SHEET_PADDING_X } from '../../components/SheetContent';
-import type { OverlayController } from '../../components/useOverlay';
 import { useEngine } from '../../hooks/useEngine';
-import { useSheetAudition } from '../useSheetAudition';
+import { SHEET_PADDING_X } from '../../overlays/SheetContent';
+import type { OverlayController } from '../../overlays/useOverlay';
+import { useSheetAudition } from '../audition/useSheetAudition';
 import { TAKE_ROW_HEIGHT, TakeRow } from './TakeRow';
 
 const MAX_SCREEN_HEIGHT_RATIO = 0.55;

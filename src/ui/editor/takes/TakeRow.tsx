@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { getAudioFileName } from '../../../domain/names';
 import type { TakeListItem } from '../../../domain/takeList';
 import type { Track } from '../../../domain/types';
-import { IconButton } from '../../components/IconButton';
-import { PlayButton } from '../../components/PlayButton';
 import { Text } from '../../components/Text';
+import { IconButton } from '../../controls/IconButton';
+import { PlayButton } from '../../controls/PlayButton';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { useEditorState } from '../useEditorSession';
+import { useEditorState } from '../session/useEditorSession';
 import { TakeWaveform } from './TakeWaveform';
 
 export const TAKE_ROW_HEIGHT = 68;

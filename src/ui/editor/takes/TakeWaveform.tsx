@@ -3,12 +3,12 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { convertFrameToPeakIndex } from '../../../audio/peaks';
 import { clampNumber } from '../../../domain/clamp';
 import { getTakeRange, type TakeListItem } from '../../../domain/takeList';
-import { Waveform } from '../../components/Waveform';
 import { trackColors } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
-import { useEditorSession } from '../useEditorSession';
-import { AuditionPlayhead } from '../waveformPanel/AuditionPlayhead';
-import { useNormalizationGain } from '../waveformPanel/useNormalizationGain';
+import { AuditionPlayhead } from '../audition/AuditionPlayhead';
+import { useEditorSession } from '../session/useEditorSession';
+import { useNormalizationGain } from '../waveform/useNormalizationGain';
+import { Waveform } from '../waveform/Waveform';
 
 /** The width of a row's margins, buttons and labels. The waveform takes what is left. */
 const RESERVED_WIDTH = 296;

@@ -4,13 +4,13 @@ import { hasAudioBeyondBars } from '../../../domain/clip';
 import { listTakes } from '../../../domain/takeList';
 import type { AudioFile } from '../../../domain/types';
 import { placeAtSelectedCell } from '../../../engine/editor/clipCommands';
-import { Sheet } from '../../components/Sheet';
-import { useOverlay } from '../../components/useOverlay';
 import { describeArmedTrack } from '../../messages/describeEdit';
 import { runAction } from '../../messages/runAction';
-import { SheetMessage } from '../SheetMessage';
+import { Sheet } from '../../overlays/Sheet';
+import { SheetMessage } from '../../overlays/SheetMessage';
+import { useOverlay } from '../../overlays/useOverlay';
+import { useEditorSession, useEditorState } from '../session/useEditorSession';
 import { showBarLimitToast } from '../toasts/showBarLimitToast';
-import { useEditorSession, useEditorState } from '../useEditorSession';
 import { TakeList } from './TakeList';
 
 export function TakesSheet({ onClose }: { onClose: () => void }) {

@@ -6,8 +6,8 @@ import { useMountEffect } from '../../hooks/useMountEffect';
 import { describeSavedTake } from '../../messages/describeEdit';
 import { runAction } from '../../messages/runAction';
 import { useRootNavigation } from '../../navigation/routes';
+import { useEditorSession } from '../session/useEditorSession';
 import { showNewLayerToast } from '../toasts/showTakeToast';
-import { useEditorSession } from '../useEditorSession';
 import { TempoSheet } from './TempoSheet';
 
 /** Records as soon as it mounts, asks for the tempo of the take, and offers a new layer. */

@@ -1,6 +1,6 @@
 import { View, type GestureResponderEvent } from 'react-native';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../controls/Touchable';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radii } from '../../theme/metrics';
 

@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { MAX_BPM, MIN_BPM } from '../../../domain/limits';
-import { FieldError } from '../../components/FieldError';
-import { PlayButton } from '../../components/PlayButton';
-import { BpmInput } from '../BpmInput';
-import { useTapTempo } from '../useTapTempo';
+import { FieldError } from '../../controls/FieldError';
+import { PlayButton } from '../../controls/PlayButton';
+import { BpmInput } from './BpmInput';
 import { TempoButton } from './TempoButton';
+import { useTapTempo } from './useTapTempo';
 import type { TempoDraft } from './useTempoDraft';
 
 export const CONTROLS_HEIGHT = 52;

@@ -8,13 +8,13 @@ import {
 import type { Clip, ProjectTiming } from '../../../domain/types';
 import { applyPlacement } from '../../../engine/editor/clipCommands';
 import type { TakeAnalysis } from '../../../engine/freeTake/analyzeTake';
-import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Sheet } from '../../components/Sheet';
-import { useOverlay } from '../../components/useOverlay';
+import { Button } from '../../controls/Button';
 import { formatBpm } from '../../format/formatBpm';
 import { runAction } from '../../messages/runAction';
-import { useEditorSession } from '../useEditorSession';
+import { Sheet } from '../../overlays/Sheet';
+import { useOverlay } from '../../overlays/useOverlay';
+import { useEditorSession } from '../session/useEditorSession';
 import { BarLimitNotice } from './BarLimitNotice';
 import { CONTROLS_HEIGHT, TempoControls } from './TempoControls';
 import { TempoPanel } from './TempoPanel';

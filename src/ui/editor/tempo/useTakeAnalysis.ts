@@ -5,7 +5,7 @@ import { useEngine } from '../../hooks/useEngine';
 import { useMountEffect } from '../../hooks/useMountEffect';
 import { useTask } from '../../hooks/useTask';
 import { showErrorToast } from '../../messages/runAction';
-import { useEditorSession } from '../useEditorSession';
+import { useEditorSession } from '../session/useEditorSession';
 
 /** Analyzes the take once, on mount. `analysis` is null until then, and after a failure. */
 export function useTakeAnalysis(audioFile: AudioFile, onFailure: () => void) {

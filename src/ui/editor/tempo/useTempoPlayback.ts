@@ -4,9 +4,9 @@ import { getTakeRange } from '../../../domain/takeList';
 import type { Clip, ProjectDocument } from '../../../domain/types';
 import { createTakeTempoSound } from '../../../engine/freeTake/takeTempoSound';
 import { createAudioFileSound } from '../../../engine/playback/audition';
-import type { OverlayController } from '../../components/useOverlay';
 import { useEngine } from '../../hooks/useEngine';
-import { usePanelPlayback } from '../waveformPanel/usePanelPlayback';
+import type { OverlayController } from '../../overlays/useOverlay';
+import { usePanelPlayback } from '../audition/usePanelPlayback';
 
 /** Plays the take with the click, or alone while `tempo` is null. */
 export function useTempoPlayback(

@@ -5,7 +5,7 @@ import {
 } from '../../../domain/edits/placement';
 import type { Editor } from '../../../engine/editor/editor';
 import type { ToastOptions } from '../../toast/showToast';
-import { showEditToast } from '../showEditToast';
+import { showEditToast } from './showEditToast';
 
 /** `placement` must be the latest edit. */
 export function showReplacementToast(

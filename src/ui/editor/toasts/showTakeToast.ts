@@ -8,7 +8,7 @@ import { joinSentences } from '../../format/joinSentences';
 import { describeSavedTake } from '../../messages/describeEdit';
 import { runAction } from '../../messages/runAction';
 import { hideTaggedToast, showToast, type ToastOptions } from '../../toast/showToast';
-import { showEditToast } from '../showEditToast';
+import { showEditToast } from './showEditToast';
 import { showReplacementToast } from './showReplacementToast';
 
 const RETRY_TOAST_TAG = 'retryTake';

@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { Placement } from '../../../domain/edits/placement';
 import { describeReplacement } from '../../messages/describeEdit';
-import { hideEditToast } from '../showEditToast';
-import { useEditorSession } from '../useEditorSession';
+import { useEditorSession } from '../session/useEditorSession';
+import { hideEditToast } from './showEditToast';
 import { showReplacementToast } from './showReplacementToast';
 
 /** Reports replaced clips, and hides an edit's toast at the next edit, take or screen. */

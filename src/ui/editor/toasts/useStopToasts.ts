@@ -4,8 +4,8 @@ import type { StopEvent } from '../../../engine/transport/transportState';
 import { joinSentences } from '../../format/joinSentences';
 import { listStopDetails } from '../../messages/describeStop';
 import { showToast } from '../../toast/showToast';
-import { useEditorSession } from '../useEditorSession';
-import { useTransportStop } from '../useTransportStop';
+import { useEditorSession } from '../session/useEditorSession';
+import { useTransportStop } from '../session/useTransportStop';
 import { hideRetryToast, showTakeToast } from './showTakeToast';
 
 /** Says what became of the take, and why the transport stopped when the user did not stop it. */

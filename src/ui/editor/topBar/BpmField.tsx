@@ -3,9 +3,9 @@ import type { TextInput as NativeTextInput } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { parseBpm } from '../../../domain/tempo';
 import { runAction } from '../../messages/runAction';
-import { BpmInput } from '../BpmInput';
-import { useEditorSession, useEditorState } from '../useEditorSession';
-import { useSaveOnLeave } from '../useSaveOnLeave';
+import { useEditorSession, useEditorState } from '../session/useEditorSession';
+import { useSaveOnLeave } from '../session/useSaveOnLeave';
+import { BpmInput } from '../tempo/BpmInput';
 import { applyBpm } from './applyBpm';
 
 /** On a narrower screen, "127.5" fits beside Tap only in a smaller font. */

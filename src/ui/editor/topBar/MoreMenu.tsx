@@ -7,14 +7,14 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { findSoleFreeTakeClip } from '../../../domain/freeTake';
 import type { Clip } from '../../../domain/types';
-import { Menu } from '../../components/Menu';
 import { runAction } from '../../messages/runAction';
+import { Menu } from '../../overlays/Menu';
 import { ExportSheet } from '../export/ExportSheet';
 import { ImportFlow } from '../import/ImportFlow';
 import { ProjectSettingsSheet } from '../projectSettings/ProjectSettingsSheet';
+import { useEditorSession, useEditorState } from '../session/useEditorSession';
 import { TakesSheet } from '../takes/TakesSheet';
 import { TempoSheet } from '../tempo/TempoSheet';
-import { useEditorSession, useEditorState } from '../useEditorSession';
 
 type OverlayName = 'export' | 'import' | 'takes' | 'settings';
 

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { renameProject } from '../../../domain/edits/projectEdits';
 import { Text } from '../../components/Text';
-import { TextInputDialog } from '../../components/TextInputDialog';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../controls/Touchable';
+import { RenameDialog } from '../../overlays/RenameDialog';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
-import { useEditorSession, useEditorState } from '../useEditorSession';
+import { useEditorSession, useEditorState } from '../session/useEditorSession';
 
 export function ProjectName() {
   const { editor } = useEditorSession();
@@ -27,7 +27,7 @@ export function ProjectName() {
         </Text>
       </Touchable>
       {isRenaming && (
-        <TextInputDialog
+        <RenameDialog
           title="Rename project"
           initialName={name}
           onSubmit={(text) => editor.applyEdit((draft) => renameProject(draft, text))}

@@ -1,11 +1,11 @@
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import type { IconComponent } from '../../components/types';
+import { Touchable } from '../../controls/Touchable';
 import { runAction } from '../../messages/runAction';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
-import { useEditorSession, useEditorState } from '../useEditorSession';
+import { useEditorSession, useEditorState } from '../session/useEditorSession';
 
 /** At this scale the captions still leave room for a five-character BPM at 360 points. */
 export const MAX_CAPTION_SCALE = 1.15;

@@ -2,10 +2,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../controls/IconButton';
 import { runAction } from '../../messages/runAction';
 import { useRootNavigation } from '../../navigation/routes';
-import { useEditorSession, useEditorState } from '../useEditorSession';
+import { useEditorSession, useEditorState } from '../session/useEditorSession';
 import { MoreMenu } from './MoreMenu';
 import { ProjectName } from './ProjectName';
 

@@ -2,7 +2,7 @@ import { listOtherRecordedBpms } from '../../../domain/document';
 import { setBpm } from '../../../domain/edits/projectEdits';
 import type { Editor } from '../../../engine/editor/editor';
 import { describeTempoMismatch } from '../../messages/describeEdit';
-import { showEditToast } from '../showEditToast';
+import { showEditToast } from '../toasts/showEditToast';
 
 /** Sets the tempo, and warns when clips on the grid were recorded at another one. */
 export function applyBpm(editor: Editor, bpm: number, undoGroupKey?: string): void {

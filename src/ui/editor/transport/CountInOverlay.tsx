@@ -3,7 +3,7 @@ import { Text } from '../../components/Text';
 import { formatCount } from '../../format/formatCount';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/metrics';
-import { useEditorState, useTransportState } from '../useEditorSession';
+import { useEditorState, useTransportState } from '../session/useEditorSession';
 
 /** Counts the bars down until a take starts, then the beats of the last bar up from 1. */
 export function CountInOverlay({ isNotesPanelOpen }: { isNotesPanelOpen: boolean }) {

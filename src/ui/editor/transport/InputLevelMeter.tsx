@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
-import { useEditorSession } from '../useEditorSession';
+import { useEditorSession } from '../session/useEditorSession';
 
 /** The meter rises at once and falls by this factor per tick, so that a short peak is visible. */
 const DECAY_FACTOR = 0.96;

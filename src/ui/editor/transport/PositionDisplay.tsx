@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { getPlayheadPosition } from '../../../domain/playheadPosition';
 import { Text } from '../../components/Text';
 import { formatClockTime } from '../../format/formatClockTime';
-import { useEditorState, useTransportState } from '../useEditorSession';
+import { useEditorState, useTransportState } from '../session/useEditorSession';
 
 /** More digits get a smaller font, so that the display keeps its width. */
 function getPositionVariant(barNumber: number) {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { EditorState } from '../../../engine/editor/editorState';
-import { TouchBlocker } from '../../components/TouchBlocker';
-import { useEditorSession, useEditorState } from '../useEditorSession';
-import { useTransportStop } from '../useTransportStop';
+import { TouchBlocker } from '../../doubleTap/TouchBlocker';
+import { useEditorSession, useEditorState } from '../session/useEditorSession';
+import { useTransportStop } from '../session/useTransportStop';
 
 /**
  * Covers Record when a take has just ended, so that a second or late tap on Stop does not record

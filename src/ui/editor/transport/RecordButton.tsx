@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../controls/Touchable';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, TRANSITION_MS } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
-import { useEditorState, useTransportState } from '../useEditorSession';
+import { useEditorState, useTransportState } from '../session/useEditorSession';
 import { InputLevelMeter } from './InputLevelMeter';
 
 export function RecordStatus() {

@@ -4,7 +4,7 @@ import { Text } from '../../components/Text';
 import { getClipName } from '../../messages/describeEdit';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/metrics';
-import { useEditorState, useTransportState } from '../useEditorSession';
+import { useEditorState, useTransportState } from '../session/useEditorSession';
 
 /** Sits on the transport's top edge, above Record, where a name has the whole width. */
 export function ReplacementHint() {

@@ -1,14 +1,14 @@
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import { Keyboard, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { PlayButton } from '../../components/PlayButton';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { IconButton } from '../../controls/IconButton';
+import { PlayButton } from '../../controls/PlayButton';
+import { useBottomInset } from '../../keyboard/useBottomInset';
 import { runAction } from '../../messages/runAction';
 import { useRootNavigation } from '../../navigation/routes';
 import { useMicrophoneAccess } from '../../permission/useMicrophoneAccess';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useToastInset } from '../../toast/useToastInset';
-import { useEditorSession, useEditorState, useTransportState } from '../useEditorSession';
+import { useEditorSession, useEditorState, useTransportState } from '../session/useEditorSession';
 import { PositionDisplay } from './PositionDisplay';
 import { RecordBlocker } from './RecordBlocker';
 import { RECORD_BUTTON_SIZE, RecordButton } from './RecordButton';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useEditorSession } from '../useEditorSession';
-import { useTakeStart } from '../useTakeStart';
+import { useEditorSession } from '../session/useEditorSession';
+import { useTakeStart } from '../session/useTakeStart';
 
 /**
  * Tells a screen reader that the transport has started. A take is announced once, before the input

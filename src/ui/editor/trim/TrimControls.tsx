@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { getFramesPerBeat } from '../../../domain/timing';
 import type { SnapMode } from '../../../domain/trim';
 import type { ProjectTiming } from '../../../domain/types';
-import { PlayButton } from '../../components/PlayButton';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
+import { PlayButton } from '../../controls/PlayButton';
+import { SegmentedControl } from '../../controls/SegmentedControl';
 import { formatSeconds } from '../../format/formatSeconds';
 import { formatBarsAndBeats } from './formatTrim';
 

@@ -1,10 +1,10 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState } from 'react';
-import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
-import { useOverlay } from '../../components/useOverlay';
-import { SheetMessage } from '../SheetMessage';
-import { useEditorState } from '../useEditorSession';
+import { Button } from '../../controls/Button';
+import { Sheet } from '../../overlays/Sheet';
+import { SheetMessage } from '../../overlays/SheetMessage';
+import { useOverlay } from '../../overlays/useOverlay';
+import { useEditorState } from '../session/useEditorSession';
 import { ClipTrimSheet } from './ClipTrimSheet';
 
 export function TrimSheet({ clipId, onClose }: { clipId: string; onClose: () => void }) {

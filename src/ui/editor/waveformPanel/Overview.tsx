@@ -10,7 +10,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { MOVE_LABELS } from './moveLabels';
-import type { ViewportActions } from './useViewport';
+import type { ViewportActions } from './usePanelViewport';
 import {
   convertFrameToX,
   convertXToFrame,

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import type { AudioFile } from '../../../domain/types';
-import { WAVEFORM_COLUMN_SPACING } from '../../components/buildWaveformPath';
-import { Waveform } from '../../components/Waveform';
+import { WAVEFORM_COLUMN_SPACING } from '../waveform/buildWaveformPath';
+import { useNormalizationGain } from '../waveform/useNormalizationGain';
+import { Waveform } from '../waveform/Waveform';
 import { useDetailPeaks } from './useDetailPeaks';
-import { useNormalizationGain } from './useNormalizationGain';
 import { convertFrameToX, type Viewport } from './viewport';
 
 interface ViewportWaveformProps {

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { AudioFile, FrameRange } from '../../../domain/types';
-import { SHEET_PADDING_X } from '../../components/SheetContent';
+import { SHEET_PADDING_X } from '../../overlays/SheetContent';
 import { radii } from '../../theme/metrics';
-import { AuditionPlayhead } from './AuditionPlayhead';
+import { AuditionPlayhead } from '../audition/AuditionPlayhead';
 import { panelColors } from './panelColors';
-import { useViewport } from './useViewport';
+import { usePanelViewport } from './usePanelViewport';
 import { useViewportGesture } from './useViewportGesture';
 import type { Viewport } from './viewport';
 import { ViewportWaveform } from './ViewportWaveform';
@@ -40,7 +40,7 @@ interface WaveformPanelProps {
 export function WaveformPanel(props: WaveformPanelProps) {
   const { audioFile, height, headerHeight = 0, fullRange } = props;
   const width = useSafeAreaFrame().width - 2 * SHEET_PADDING_X;
-  const { viewport, actions } = useViewport(props.initialRange, fullRange, width);
+  const { viewport, actions } = usePanelViewport(props.initialRange, fullRange, width);
   const gesture = useViewportGesture(actions);
 
   return (

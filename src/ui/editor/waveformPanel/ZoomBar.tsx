@@ -1,7 +1,7 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../controls/IconButton';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { Overview, type OverviewProps } from './Overview';
 import { fitViewport, MIN_FRAMES_PER_POINT } from './viewport';

@@ -3,10 +3,10 @@ import { clampNumber } from '../../../domain/clamp';
 import { PEAKS_PER_SECOND } from '../../../domain/limits';
 import type { AudioFile } from '../../../domain/types';
 import { readSampleMagnitudes } from '../../../engine/waveform/readSampleMagnitudes';
-import { WAVEFORM_COLUMN_SPACING } from '../../components/buildWaveformPath';
 import { useEngine } from '../../hooks/useEngine';
 import { runAction } from '../../messages/runAction';
-import { useEditorSession } from '../useEditorSession';
+import { useEditorSession } from '../session/useEditorSession';
+import { WAVEFORM_COLUMN_SPACING } from '../waveform/buildWaveformPath';
 import { getVisibleRange, type Viewport } from './viewport';
 
 /** Samples are read in whole blocks, with one extra on each side for scrolling. */

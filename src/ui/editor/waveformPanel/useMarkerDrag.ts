@@ -9,7 +9,7 @@ import {
   type BeatGrid,
   type MarkerLimits,
 } from '../../../domain/marker';
-import { useHaptics } from '../useHaptics';
+import { useHaptics } from '../session/useHaptics';
 import { convertXToFrame, type Viewport } from './viewport';
 
 /** At 0, Android starts the drag on touch down, and a mere touch would snap the marker. */

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { ViewportActions } from './useViewport';
+import type { ViewportActions } from './usePanelViewport';
 
 /** A vertical drag is left to the sheet's scroll view. */
 const ACTIVE_OFFSET_X: [number, number] = [-8, 8];

@@ -1,8 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren } from 'react';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { IconButton } from '../../controls/IconButton';
 import { useRootNavigation } from '../../navigation/routes';
 
 export function AboutLayout({ title, children }: PropsWithChildren<{ title: string }>) {

@@ -1,8 +1,8 @@
 import { Image, StyleSheet, View } from 'react-native';
 import appConfig from '../../../../app.json';
 import { Card } from '../../components/Card';
-import { RowButton } from '../../components/RowButton';
 import { Text } from '../../components/Text';
+import { RowButton } from '../../controls/RowButton';
 import type { RootScreenProps } from '../../navigation/routes';
 import { radii } from '../../theme/metrics';
 import { AboutLayout } from './AboutLayout';

@@ -4,9 +4,9 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { getLatencyRange } from '../../../domain/latency';
-import { Button } from '../../components/Button';
 import { StatusView } from '../../components/StatusView';
 import { Text } from '../../components/Text';
+import { Button } from '../../controls/Button';
 import { describeError } from '../../messages/describeError';
 import type { CalibrationOutcome } from './calibrationOutcome';
 

@@ -4,11 +4,11 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { StyleSheet, View } from 'react-native';
 import type { OutputRoute } from '../../../domain/types';
 import { CALIBRATION_CLICK_COUNT } from '../../../engine/calibration/measureRouteLatency';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { StatusView } from '../../components/StatusView';
 import { Text } from '../../components/Text';
 import type { IconComponent } from '../../components/types';
+import { Button } from '../../controls/Button';
 import { OUTPUT_ROUTE_NAMES } from '../outputRouteNames';
 import { useOutputRoute } from '../useOutputRoute';
 

@@ -1,7 +1,7 @@
 import Mic from 'lucide-react-native/icons/mic';
 import { countPlayedClicks } from '../../../engine/calibration/measureRouteLatency';
-import { Button } from '../../components/Button';
 import { StatusView } from '../../components/StatusView';
+import { Button } from '../../controls/Button';
 import { ClickDots } from './ClickDots';
 
 interface CalibrationProgressProps {

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import type { OutputRoute } from '../../../domain/types';
-import { Button } from '../../components/Button';
 import { StatusView } from '../../components/StatusView';
 import { Text } from '../../components/Text';
+import { Button } from '../../controls/Button';
 import { OUTPUT_ROUTE_NAMES } from '../outputRouteNames';
 import { ClickDots } from './ClickDots';
 

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import type { OutputRoute } from '../../../domain/types';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { IconButton } from '../../controls/IconButton';
 import { useEngine } from '../../hooks/useEngine';
 import { useTask } from '../../hooks/useTask';
 import { runAction } from '../../messages/runAction';

@@ -3,7 +3,7 @@ import { getAudioFileName } from '../../../../domain/names';
 import type { BarRange, Clip } from '../../../../domain/types';
 import { trackColors } from '../../../theme/theme';
 import { useTheme } from '../../../theme/useTheme';
-import { useEditorSession, useEditorState } from '../../useEditorSession';
+import { useEditorSession, useEditorState } from '../../session/useEditorSession';
 import { shiftRange } from '../geometry/barRanges';
 import type { GridScale } from '../geometry/dragTargets';
 import { getBlockShape } from '../geometry/rangeStyles';

@@ -4,7 +4,7 @@ import { getAudioFileName } from '../../../../domain/names';
 import type { Clip } from '../../../../domain/types';
 import { selectClip } from '../../../../engine/editor/selectionCommands';
 import { getAccessibilityActionProps } from '../../../accessibility/accessibilityProps';
-import { useEditorSession, useEditorState } from '../../useEditorSession';
+import { useEditorSession, useEditorState } from '../../session/useEditorSession';
 import { BarRangeButton } from '../BarRangeButton';
 import { describeBars } from '../describeBars';
 import type { GridScale } from '../geometry/dragTargets';

@@ -3,7 +3,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { MAX_BAR_COUNT } from '../../../../domain/limits';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { trackColors } from '../../../theme/theme';
-import { useEditorState } from '../../useEditorSession';
+import { useEditorState } from '../../session/useEditorSession';
 import { doRangesOverlap, intersectRanges, shiftRange } from '../geometry/barRanges';
 import { getClipBounds, type ClipBounds, type LaneRange } from '../geometry/clipBounds';
 import type { GridPoint } from '../geometry/dragTargets';

@@ -5,7 +5,7 @@ import { clampNumber } from '../../../../domain/clamp';
 import type { Clip } from '../../../../domain/types';
 import { Text } from '../../../components/Text';
 import type { ColorName } from '../../../theme/theme';
-import { useViewport } from '../viewport/useViewport';
+import { useGridViewport } from '../viewport/useGridViewport';
 
 /** A narrower clip has no room for a legible name. */
 const MIN_CLIP_WIDTH = 48;
@@ -47,7 +47,7 @@ export function ClipName({ name, color, startBar, lengthBars, barWidth, isSticky
 }
 
 function StickyContainer({ startBar, lengthBars, children }: PropsWithChildren<ClipBars>) {
-  const { scrollX, barWidth } = useViewport();
+  const { scrollX, barWidth } = useGridViewport();
   const stickyStyle = useAnimatedStyle(() => {
     const hiddenWidth = scrollX.get() - startBar * barWidth.get();
     const maxOffset = Math.max(0, lengthBars * barWidth.get() - STICKY_END_MARGIN);

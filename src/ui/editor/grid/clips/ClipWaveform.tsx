@@ -1,8 +1,8 @@
 import { convertFrameToPeakIndex } from '../../../../audio/peaks';
 import { getSecondsPerBar } from '../../../../domain/timing';
 import type { BarRange, Clip, Peaks } from '../../../../domain/types';
-import { Waveform } from '../../../components/Waveform';
-import { useEditorState } from '../../useEditorSession';
+import { useEditorState } from '../../session/useEditorSession';
+import { Waveform } from '../../waveform/Waveform';
 import type { GridScale } from '../geometry/dragTargets';
 import { listWaveformTiles } from '../geometry/waveformTiles';
 import { Tile } from './Tile';

@@ -8,12 +8,12 @@ import type { LiveTake } from '../../../../engine/recording/take';
 import type { TransportState } from '../../../../engine/transport/transportState';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { useTheme } from '../../../theme/useTheme';
-import { useEditorState, useTransportState } from '../../useEditorSession';
+import { useEditorState, useTransportState } from '../../session/useEditorSession';
 import { intersectRanges, shiftRange } from '../geometry/barRanges';
 import { getBlockShape, getBlockStyle } from '../geometry/rangeStyles';
 import { useAllBarsWidthStyle } from '../viewport/ScrolledBars';
 import type { GridView } from '../viewport/useGridView';
-import { useViewport } from '../viewport/useViewport';
+import { useGridViewport } from '../viewport/useGridViewport';
 import { ClipName } from './ClipName';
 import { ClipWaveform } from './ClipWaveform';
 
@@ -75,7 +75,7 @@ function GrowingClip({ take, view: { region, scale } }: { take: LiveTake; view: 
 
 /** Ends at the furthest playhead position, because a loop wraps while its take is being saved. */
 function useGrowingWidthStyle(startBar: number, margin: number) {
-  const { playheadBar, barWidth } = useViewport();
+  const { playheadBar, barWidth } = useGridViewport();
   const endBar = useSharedValue(startBar);
   useAnimatedReaction(
     () => playheadBar.get(),

@@ -1,5 +1,5 @@
 import type { BarRange } from '../../../../domain/types';
-import { WAVEFORM_COLUMN_SPACING } from '../../../components/buildWaveformPath';
+import { WAVEFORM_COLUMN_SPACING } from '../../waveform/buildWaveformPath';
 import { getBarsPerTile } from './zoom';
 
 /** Its bars are fractional and count from the clip's start. */

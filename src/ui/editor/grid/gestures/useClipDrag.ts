@@ -1,6 +1,6 @@
 import { MAX_BAR_COUNT } from '../../../../domain/limits';
 import { dropClip } from '../../../../engine/editor/dropClip';
-import { useEditorSession } from '../../useEditorSession';
+import { useEditorSession } from '../../session/useEditorSession';
 import type { ClipBounds } from '../geometry/clipBounds';
 import { findClipAtPoint, getMovedBounds } from '../geometry/dragTargets';
 import type { GridLayout } from '../geometry/gridLayout';

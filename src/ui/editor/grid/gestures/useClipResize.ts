@@ -1,6 +1,6 @@
 import { getResizeLimits, resizeClip } from '../../../../domain/edits/trimEdits';
 import type { BarRange } from '../../../../domain/types';
-import { useEditorSession } from '../../useEditorSession';
+import { useEditorSession } from '../../session/useEditorSession';
 import { getClipBounds, type ClipBounds } from '../geometry/clipBounds';
 import { findHandleAtPoint, moveRangeEdge, type RangeEdge } from '../geometry/dragTargets';
 import type { GridLayout } from '../geometry/gridLayout';

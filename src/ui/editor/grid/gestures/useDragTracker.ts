@@ -1,12 +1,12 @@
 import type { TouchData } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { convertToGridPoint, type GridPoint } from '../geometry/dragTargets';
-import { useViewport } from '../viewport/useViewport';
+import { useGridViewport } from '../viewport/useGridViewport';
 import type { DragPointer } from './useEdgeScroll';
 
 /** Converts a finger's position to bars and tracks. Every returned function is a worklet. */
 export function useDragTracker(rowHeight: number, canMoveVertically: boolean) {
-  const { scrollX, scrollY, barWidth } = useViewport();
+  const { scrollX, scrollY, barWidth } = useGridViewport();
   const pointer = useSharedValue<DragPointer>({ startX: 0, startY: 0, x: 0, y: 0 });
   const origin = useSharedValue({ absoluteX: 0, absoluteY: 0, bar: 0, track: 0 });
 

@@ -4,7 +4,7 @@ import type { BarRange } from '../../../../domain/types';
 import { getMaxScrollY, LANE_INSET, type GridLayout } from '../geometry/gridLayout';
 import { getEdgeScrollVelocity } from '../geometry/scrollPhysics';
 import { useFrameLoop } from '../viewport/useFrameLoop';
-import { useViewport } from '../viewport/useViewport';
+import { useGridViewport } from '../viewport/useGridViewport';
 
 /** In points from the viewport's top left corner. */
 export interface DragPointer {
@@ -35,7 +35,7 @@ export function useEdgeScroll({
   isDragging,
   onScroll,
 }: EdgeScrollOptions): void {
-  const { scrollX, scrollY, barWidth } = useViewport();
+  const { scrollX, scrollY, barWidth } = useGridViewport();
   const timeAtEdgeMs = useSharedValue(0);
 
   useFrameLoop(isDragging, (elapsedMs) => {

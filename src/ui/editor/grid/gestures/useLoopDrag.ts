@@ -1,6 +1,6 @@
 import type { BarRange } from '../../../../domain/types';
 import { loopBars } from '../../../../engine/rulerCommands';
-import { useEditorSession } from '../../useEditorSession';
+import { useEditorSession } from '../../session/useEditorSession';
 import {
   findEdgeAtBar,
   getRangeBetween,

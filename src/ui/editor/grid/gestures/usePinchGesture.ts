@@ -2,10 +2,10 @@ import { Gesture, type GestureTouchEvent, type PinchGesture } from 'react-native
 import { useSharedValue } from 'react-native-reanimated';
 import type { GridLayout } from '../geometry/gridLayout';
 import { scaleZoom } from '../geometry/zoom';
-import { useViewport } from '../viewport/useViewport';
+import { useGridViewport } from '../viewport/useGridViewport';
 
 export function usePinchGesture(layout: GridLayout): PinchGesture {
-  const { scrollX, barWidth, isPinching } = useViewport();
+  const { scrollX, barWidth, isPinching } = useGridViewport();
   const startZoom = useSharedValue({ scrollX: 0, barWidth: 0 });
   const startFocalX = useSharedValue(0);
   const focalX = useSharedValue(0);

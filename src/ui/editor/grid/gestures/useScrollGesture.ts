@@ -3,14 +3,14 @@ import { cancelAnimation, useSharedValue } from 'react-native-reanimated';
 import { getMaxScrollX, getMaxScrollY, type GridLayout } from '../geometry/gridLayout';
 import { applyOverscrollFriction } from '../geometry/scrollPhysics';
 import { constrainScroll, startFling } from '../viewport/scrollAnimations';
-import { useViewport } from '../viewport/useViewport';
+import { useGridViewport } from '../viewport/useGridViewport';
 import { isBeforeDeadline, PRESS_BLOCK_MS, setDeadline } from './deadline';
 
 const ACTIVE_OFFSET: [number, number] = [-10, 10];
 
 /** Scrolls one axis with momentum and bounce. A touch stops a fling and presses nothing. */
 export function useScrollGesture(axis: 'x' | 'y', layout: GridLayout): PanGesture {
-  const viewport = useViewport();
+  const viewport = useGridViewport();
   const { barWidth, isPinching, isFollowingPlayhead, pressBlockDeadlineMs } = viewport;
   const isHorizontal = axis === 'x';
   const offset = isHorizontal ? viewport.scrollX : viewport.scrollY;

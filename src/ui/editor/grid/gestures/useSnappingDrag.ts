@@ -5,13 +5,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { BarRange } from '../../../../domain/types';
 import type { HapticEffect } from '../../../../services/system';
 import { runAction } from '../../../messages/runAction';
-import { useEditorState } from '../../useEditorSession';
-import { useHaptics } from '../../useHaptics';
+import { useEditorState } from '../../session/useEditorSession';
+import { useHaptics } from '../../session/useHaptics';
 import { areFieldsEqual } from '../geometry/areFieldsEqual';
 import type { GridPoint } from '../geometry/dragTargets';
 import { getMaxScrollX, type GridLayout } from '../geometry/gridLayout';
 import { constrainScroll } from '../viewport/scrollAnimations';
-import { useViewport } from '../viewport/useViewport';
+import { useGridViewport } from '../viewport/useGridViewport';
 import { PRESS_BLOCK_MS, setDeadline } from './deadline';
 import { useDragTracker } from './useDragTracker';
 import { useEdgeScroll } from './useEdgeScroll';
@@ -49,7 +49,7 @@ export function useSnappingDrag<Source, Target extends object>(
   options: SnappingDragOptions<Source, Target>,
 ): SnappingDrag<Target> {
   const { layout, reachableBars, canMoveVertically, findSource, getTarget } = options;
-  const { scrollX, barWidth, isFollowingPlayhead, pressBlockDeadlineMs } = useViewport();
+  const { scrollX, barWidth, isFollowingPlayhead, pressBlockDeadlineMs } = useGridViewport();
   const playHapticEffect = useHaptics();
   const isTakeActive = useEditorState((state) => state.isTakeActive);
   const tracker = useDragTracker(layout.rowHeight, canMoveVertically);

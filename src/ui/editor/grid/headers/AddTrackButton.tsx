@@ -2,12 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { addArmedTrack } from '../../../../engine/editor/trackCommands';
 import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
+import { Touchable } from '../../../controls/Touchable';
 import { runAction } from '../../../messages/runAction';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radii } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
-import { useEditorSession, useEditorState } from '../../useEditorSession';
+import { useEditorSession, useEditorState } from '../../session/useEditorSession';
 import { ADD_TRACK_ROW_HEIGHT } from '../geometry/gridLayout';
 
 export const AddTrackButton = memo(function AddTrackButton() {

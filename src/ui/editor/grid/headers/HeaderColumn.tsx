@@ -3,20 +3,20 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { useEditorState } from '../../useEditorSession';
+import { useEditorState } from '../../session/useEditorSession';
 import { EXPANDED_HEADER_WIDTH, RULER_HEIGHT } from '../geometry/gridLayout';
 import { useScrollGesture } from '../gestures/useScrollGesture';
 import type { GridView } from '../viewport/useGridView';
-import { useViewport } from '../viewport/useViewport';
+import { useGridViewport } from '../viewport/useGridViewport';
 import { AddTrackButton } from './AddTrackButton';
 import { TrackHeader } from './TrackHeader';
-import { TrackOverlays, type TrackOverlay } from './TrackOverlays';
+import { TrackOverlay, type TrackOverlayRequest } from './TrackOverlay';
 
 export function HeaderColumn({ view: { layout, region } }: { view: GridView }) {
   const styles = useStyles();
-  const { scrollY } = useViewport();
+  const { scrollY } = useGridViewport();
   const tracks = useEditorState((state) => state.document.tracks);
-  const [overlay, setOverlay] = useState<TrackOverlay | null>(null);
+  const [overlayRequest, setOverlayRequest] = useState<TrackOverlayRequest | null>(null);
   const scrollGesture = useScrollGesture('y', layout);
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.get() }] }));
   const { isCollapsed, headerWidth, rowHeight } = layout;
@@ -37,7 +37,7 @@ export function HeaderColumn({ view: { layout, region } }: { view: GridView }) {
                 isCollapsed={isCollapsed}
                 width={headerWidth}
                 height={rowHeight}
-                onOpenOverlay={setOverlay}
+                onOpenOverlay={setOverlayRequest}
               />
             ))}
           </Animated.View>
@@ -46,7 +46,7 @@ export function HeaderColumn({ view: { layout, region } }: { view: GridView }) {
           </Animated.View>
         </View>
       </GestureDetector>
-      {overlay && <TrackOverlays overlay={overlay} onChange={setOverlay} />}
+      {overlayRequest && <TrackOverlay request={overlayRequest} onChange={setOverlayRequest} />}
     </>
   );
 }

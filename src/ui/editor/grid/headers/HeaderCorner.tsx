@@ -1,17 +1,17 @@
 import PanelLeftClose from 'lucide-react-native/icons/panel-left-close';
 import PanelLeftOpen from 'lucide-react-native/icons/panel-left-open';
 import { View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
+import { IconButton } from '../../../controls/IconButton';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { getMaxScrollY, RULER_HEIGHT, type GridLayout } from '../geometry/gridLayout';
 import { ScrollControl } from '../viewport/ScrollControl';
-import { useViewport } from '../viewport/useViewport';
+import { useGridViewport } from '../viewport/useGridViewport';
 
 /** The corner above the track headers, with the button that collapses them. */
 export function HeaderCorner({ layout, onToggle }: { layout: GridLayout; onToggle: () => void }) {
   const styles = useStyles();
-  const { scrollY } = useViewport();
+  const { scrollY } = useGridViewport();
   const { isCollapsed, headerWidth, rowHeight, trackCount, viewportHeight } = layout;
 
   return (

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import type { Track } from '../../../../domain/types';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { useHaptics } from '../../useHaptics';
-import type { TrackOverlay } from './TrackOverlays';
+import { useHaptics } from '../../session/useHaptics';
+import type { TrackOverlayRequest } from './TrackOverlay';
 import { TrackTitle } from './TrackTitle';
 import { ArmButton, FlagButton } from './TrackToggles';
 import { VolumeSlider } from './VolumeSlider';
@@ -13,7 +13,7 @@ interface TrackHeaderProps {
   isCollapsed: boolean;
   width: number;
   height: number;
-  onOpenOverlay: (overlay: TrackOverlay) => void;
+  onOpenOverlay: (request: TrackOverlayRequest) => void;
 }
 
 export const TrackHeader = memo(function TrackHeader({

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import type { Track } from '../../../../domain/types';
 import { getAccessibilityActionProps } from '../../../accessibility/accessibilityProps';
-import { Pressable } from '../../../components/Pressable';
 import { Text } from '../../../components/Text';
+import { Pressable } from '../../../controls/Pressable';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { trackColors } from '../../../theme/theme';
-import { useEditorState } from '../../useEditorSession';
+import { useEditorState } from '../../session/useEditorSession';
 import { PRESS_DELAY_MS } from '../BarRangeButton';
 import { usePressGuard } from '../gestures/usePressGuard';
 

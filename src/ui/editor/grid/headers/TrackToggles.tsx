@@ -3,11 +3,11 @@ import type { Track } from '../../../../domain/types';
 import { armTrack } from '../../../../engine/editor/selectionCommands';
 import { toggleTrackFlag } from '../../../../engine/editor/trackCommands';
 import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
+import { Touchable } from '../../../controls/Touchable';
 import { runAction } from '../../../messages/runAction';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radii } from '../../../theme/metrics';
-import { useEditorSession, useEditorState } from '../../useEditorSession';
+import { useEditorSession, useEditorState } from '../../session/useEditorSession';
 import { usePressGuard } from '../gestures/usePressGuard';
 
 const BUTTON_BY_FLAG = {

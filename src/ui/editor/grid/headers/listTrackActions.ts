@@ -9,7 +9,7 @@ import type { Track } from '../../../../domain/types';
 import type { Editor } from '../../../../engine/editor/editor';
 import type { ActionItem } from '../../../components/types';
 import { runAction } from '../../../messages/runAction';
-import { showEditToast } from '../../showEditToast';
+import { showEditToast } from '../../toasts/showEditToast';
 
 export function listTrackActions(editor: Editor, track: Track, onRename: () => void): ActionItem[] {
   const { document } = editor.store.getState();

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { selectCell } from '../../../../engine/editor/selectionCommands';
 import { useTheme } from '../../../theme/useTheme';
-import { useEditorSession, useEditorState } from '../../useEditorSession';
+import { useEditorSession, useEditorState } from '../../session/useEditorSession';
 import { BarRangeButton } from '../BarRangeButton';
 import { describeBars } from '../describeBars';
 import type { LaneRange } from '../geometry/clipBounds';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { BarRange } from '../../../../domain/types';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { useEditorState } from '../../useEditorSession';
+import { useEditorState } from '../../session/useEditorSession';
 import { Clips } from '../clips/Clips';
 import { ClipSelection } from '../clips/ClipSelection';
 import { LiveClip } from '../clips/LiveClip';

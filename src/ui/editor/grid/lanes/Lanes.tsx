@@ -2,7 +2,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { BarRange } from '../../../../domain/types';
 import { clearSelectedItem } from '../../../../engine/editor/selectionCommands';
-import { useEditorSession, useEditorState } from '../../useEditorSession';
+import { useEditorSession, useEditorState } from '../../session/useEditorSession';
 import { ClipDragOverlay } from '../clips/ClipDragOverlay';
 import { listMountedClipBounds } from '../geometry/clipBounds';
 import { LANE_INSET } from '../geometry/gridLayout';

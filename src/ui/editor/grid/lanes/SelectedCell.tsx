@@ -5,7 +5,7 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii } from '../../../theme/metrics';
 import { lightTheme } from '../../../theme/theme';
 import { useTheme } from '../../../theme/useTheme';
-import { useEditorState, useTransportState } from '../../useEditorSession';
+import { useEditorState, useTransportState } from '../../session/useEditorSession';
 import { isLiveClipVisible } from '../clips/LiveClip';
 import type { ClipBounds } from '../geometry/clipBounds';
 import { findClipAtPoint, type GridScale } from '../geometry/dragTargets';

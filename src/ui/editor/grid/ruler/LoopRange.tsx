@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { BarRange } from '../../../../domain/types';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { useEditorState } from '../../useEditorSession';
+import { useEditorState } from '../../session/useEditorSession';
 import { doRangesOverlap } from '../geometry/barRanges';
 import { getOutlineStyle } from '../geometry/getOutlineStyle';
 import { getRangeStyle } from '../geometry/rangeStyles';

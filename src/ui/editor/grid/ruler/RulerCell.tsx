@@ -4,7 +4,7 @@ import type { BarRange } from '../../../../domain/types';
 import { seekOnRuler, setLoopEnd, setLoopStart } from '../../../../engine/rulerCommands';
 import { getAccessibilityActionProps } from '../../../accessibility/accessibilityProps';
 import { runAction } from '../../../messages/runAction';
-import { useEditorSession } from '../../useEditorSession';
+import { useEditorSession } from '../../session/useEditorSession';
 import { BarRangeButton } from '../BarRangeButton';
 import { describeBars } from '../describeBars';
 import { getRangeStyle } from '../geometry/rangeStyles';

@@ -1,11 +1,11 @@
 import { getMaxScrollX, type GridLayout } from '../geometry/gridLayout';
 import { ScrollControl } from '../viewport/ScrollControl';
-import { useViewport } from '../viewport/useViewport';
-import { zoomViewport } from '../viewport/zoomViewport';
+import { useGridViewport } from '../viewport/useGridViewport';
+import { zoomGrid } from '../viewport/zoomGrid';
 
 /** Does for a screen reader what a horizontal swipe and a pinch do. */
 export function VisibleBarsControl({ layout }: { layout: GridLayout }) {
-  const viewport = useViewport();
+  const viewport = useGridViewport();
 
   function getExtent() {
     const barWidth = viewport.barWidth.get();
@@ -21,11 +21,11 @@ export function VisibleBarsControl({ layout }: { layout: GridLayout }) {
       getExtent={getExtent}
       onScroll={() => viewport.isFollowingPlayhead.set(false)}
       otherActions={[
-        { name: 'zoomIn', label: 'Zoom in', onPerform: () => zoomViewport(viewport, 2, layout) },
+        { name: 'zoomIn', label: 'Zoom in', onPerform: () => zoomGrid(viewport, 2, layout) },
         {
           name: 'zoomOut',
           label: 'Zoom out',
-          onPerform: () => zoomViewport(viewport, 0.5, layout),
+          onPerform: () => zoomGrid(viewport, 0.5, layout),
         },
       ]}
     />

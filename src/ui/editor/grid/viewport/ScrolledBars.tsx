@@ -2,11 +2,11 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { MAX_BAR_COUNT } from '../../../../domain/limits';
-import { useViewport } from './useViewport';
+import { useGridViewport } from './useGridViewport';
 
 /** The width of a parent of views that `getRangeStyle` positions. */
 export function useAllBarsWidthStyle() {
-  const { barWidth } = useViewport();
+  const { barWidth } = useGridViewport();
   return useAnimatedStyle(() => ({ width: MAX_BAR_COUNT * barWidth.get() }));
 }
 
@@ -17,7 +17,7 @@ interface ScrolledBarsProps extends PropsWithChildren {
 
 /** Spans all possible bars, and moves with the viewport. */
 export function ScrolledBars({ height, canScrollVertically, children }: ScrolledBarsProps) {
-  const { scrollX, scrollY } = useViewport();
+  const { scrollX, scrollY } = useGridViewport();
   // A style of its own, so that scrolling updates no layout property.
   const widthStyle = useAllBarsWidthStyle();
   const scrollStyle = useAnimatedStyle(() => ({

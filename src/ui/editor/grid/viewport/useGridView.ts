@@ -3,7 +3,7 @@ import type { GridScale } from '../geometry/dragTargets';
 import type { GridLayout } from '../geometry/gridLayout';
 import { computeMountedRegion, type MountedRegion } from '../geometry/mountedRegion';
 import { getDefaultBarWidth, quantizeBarWidth } from '../geometry/zoom';
-import { useViewport } from './useViewport';
+import { useGridViewport } from './useGridViewport';
 import { useWorkletState } from './useWorkletState';
 
 /** What React needs to know of the viewport. It changes in coarse steps, never per frame. */
@@ -15,7 +15,7 @@ export interface GridView {
 }
 
 export function useGridView(layout: GridLayout): GridView {
-  const { scrollX, scrollY, barWidth, isPinching } = useViewport();
+  const { scrollX, scrollY, barWidth, isPinching } = useGridViewport();
   const initialZoom = { scrollX: 0, barWidth: getDefaultBarWidth(layout) };
   // Track headers are slow to mount, so those below the viewport wait for the second render.
   const initialRegion = {

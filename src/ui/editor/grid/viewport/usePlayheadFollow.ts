@@ -1,16 +1,16 @@
 import { useEffect } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
-import { useEditorSession } from '../../useEditorSession';
+import { useEditorSession } from '../../session/useEditorSession';
 import type { GridLayout } from '../geometry/gridLayout';
 import { getScrollXForPlayhead } from '../geometry/scrollTargets';
 import { useActiveLoop } from '../useActiveLoop';
 import { animateScroll } from './scrollAnimations';
-import { useViewport } from './useViewport';
+import { useGridViewport } from './useGridViewport';
 
 /** Scrolls by a page when the playhead leaves the viewport, from each start until a gesture. */
 export function usePlayheadFollow(layout: GridLayout): void {
   const { transport } = useEditorSession();
-  const { scrollX, barWidth, playheadBar, isPinching, isFollowingPlayhead } = useViewport();
+  const { scrollX, barWidth, playheadBar, isPinching, isFollowingPlayhead } = useGridViewport();
   const loop = useActiveLoop();
 
   useEffect(

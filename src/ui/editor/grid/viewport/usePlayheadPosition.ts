@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import { useEditorSession } from '../../useEditorSession';
+import { useEditorSession } from '../../session/useEditorSession';
 import { smoothPlayhead } from '../geometry/smoothPlayhead';
 import { useFrameLoop } from './useFrameLoop';
-import { useViewport } from './useViewport';
+import { useGridViewport } from './useGridViewport';
 
 /** Drives the viewport's `playheadBar` from the transport, without a render. */
 export function usePlayheadPosition(): void {
   const { transport } = useEditorSession();
-  const { playheadBar } = useViewport();
+  const { playheadBar } = useGridViewport();
   const reportedBar = useSharedValue(0);
   const isRunning = useSharedValue(false);
 

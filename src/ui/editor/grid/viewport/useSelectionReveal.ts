@@ -1,7 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { BarRange } from '../../../../domain/types';
 import { findArmedTrack } from '../../../../engine/editor/editorState';
-import { useEditorSession, useEditorState, useTransportState } from '../../useEditorSession';
+import {
+  useEditorSession,
+  useEditorState,
+  useTransportState,
+} from '../../session/useEditorSession';
 import { getClipBounds } from '../geometry/clipBounds';
 import type { GridLayout } from '../geometry/gridLayout';
 import {
@@ -11,12 +15,12 @@ import {
   isBarPositionVisible,
 } from '../geometry/scrollTargets';
 import { animateScroll } from './scrollAnimations';
-import { useViewport } from './useViewport';
+import { useGridViewport } from './useGridViewport';
 
 /** Scrolls to the selected cell or clip when it changes, and to the cell after a stop or a seek. */
 export function useSelectionReveal(layout: GridLayout): void {
   const { editor, transport } = useEditorSession();
-  const { scrollX, scrollY, barWidth, isFollowingPlayhead } = useViewport();
+  const { scrollX, scrollY, barWidth, isFollowingPlayhead } = useGridViewport();
   const armedTrackId = useEditorState((state) => state.armedTrackId);
   const selectedBar = useEditorState((state) => state.selectedBar);
   const selectedItem = useEditorState((state) => state.selectedItem);
