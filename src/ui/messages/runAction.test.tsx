@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import { renderUi } from '../../../test/ui/renderUi';
-import { AppError } from '../../domain/errors';
 import { parseBpm } from '../../domain/tempo';
 import { runAction } from './runAction';
 

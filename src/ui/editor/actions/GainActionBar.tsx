@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { setClipGain } from '../../../domain/edits/clipEdits';
 import { Text } from '../../components/Text';
 import { GainSlider } from '../GainSlider';
-import { useEditorSession, useEditorState } from '../session/useEditorSession';
+import { useEditorState } from '../session/useEditorSession';
 import { ActionBar } from './ActionBar';
 
 export function GainActionBar({ clipId, onClose }: { clipId: string; onClose: () => void }) {
-  const { editor } = useEditorSession();
   const savedClip = useEditorState((state) => state.document.clips[clipId]);
   const previewedClip = useEditorState((state) => state.previewDocument?.clips[clipId]);
   const percentage = Math.round((previewedClip ?? savedClip).gain * 100);
