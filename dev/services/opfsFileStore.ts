@@ -1,5 +1,8 @@
 import type { FileEntry, FilePath, FileStore } from '../../src/services/fileStore';
 
+/** Chromium reserves at least 1 MB of the storage quota for each written file until it closes. */
+const MAX_OPEN_FILE_COUNT = 100;
+
 function convertNotFoundToNull(error: unknown): null {
   if (error instanceof DOMException && error.name === 'NotFoundError') return null;
   throw error;
@@ -18,6 +21,11 @@ async function resolvePath(path: FilePath, options?: { create: boolean }) {
 export function createOpfsFileStore(): FileStore {
   const handlesByPath = new Map<FilePath, FileSystemSyncAccessHandle>();
 
+  function closeFile(path: FilePath) {
+    handlesByPath.get(path)?.close();
+    handlesByPath.delete(path);
+  }
+
   async function openFile(path: FilePath, options?: { create: boolean }) {
     const cachedHandle = handlesByPath.get(path);
     if (cachedHandle) return cachedHandle;
@@ -26,6 +34,8 @@ export function createOpfsFileStore(): FileStore {
     // This mode takes a shared lock. After a reload, the previous worker can still hold its own.
     const handle = await file.createSyncAccessHandle({ mode: 'readwrite-unsafe' });
     handlesByPath.set(path, handle);
+    const [oldestPath] = handlesByPath.keys();
+    if (handlesByPath.size > MAX_OPEN_FILE_COUNT) closeFile(oldestPath);
     return handle;
   }
 
@@ -59,10 +69,8 @@ export function createOpfsFileStore(): FileStore {
   }
 
   async function deleteEntry(path: FilePath) {
-    for (const [openPath, handle] of handlesByPath) {
-      if (openPath !== path && !openPath.startsWith(`${path}/`)) continue;
-      handle.close();
-      handlesByPath.delete(openPath);
+    for (const openPath of handlesByPath.keys()) {
+      if (openPath === path || openPath.startsWith(`${path}/`)) closeFile(openPath);
     }
     await resolvePath(path)
       .then(({ parent, name }) => parent.removeEntry(name, { recursive: true }))
