@@ -1,6 +1,6 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 import { indexRowsById } from '../domain/indexRowsById';
-import type { ProjectDocument } from '../domain/types';
+import type { Clip, ProjectDocument } from '../domain/types';
 import type { Database } from '../services/database';
 import { deleteRemovedRows, insertRows, saveChangedRows } from './rowWriter';
 import { audioFiles, clips, projects, tracks } from './schema';
@@ -35,12 +35,16 @@ export function loadDocument(database: Database, projectId: string): ProjectDocu
   };
 }
 
+export function insertClips(transaction: Database, clipRows: Clip[]): void {
+  insertRows(transaction, clips, clipRows);
+}
+
 /** Call inside a transaction. */
 export function insertDocument(transaction: Database, document: ProjectDocument): void {
   transaction.insert(projects).values(document.project).run();
   insertRows(transaction, tracks, document.tracks);
   insertRows(transaction, audioFiles, Object.values(document.audioFiles));
-  insertRows(transaction, clips, Object.values(document.clips));
+  insertClips(transaction, Object.values(document.clips));
 }
 
 /**

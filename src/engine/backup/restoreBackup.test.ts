@@ -74,6 +74,18 @@ describe('a restored project', () => {
     expect(documents.map(removeIds)).toEqual([removeIds(song), removeIds(shortSong)]);
   });
 
+  it('has every clip when they take several transactions', async () => {
+    const clips = Array.from({ length: 250 }, (_, startBar) =>
+      buildClip({ id: `clip-${startBar}`, startBar, lengthBars: 1 }),
+    );
+    const longSong = buildDocument({ barCount: 250, clips, audioFiles: [buildAudioFile()] });
+    const { backupBytes, runRestore } = await createBackup([longSong]);
+
+    const [document] = await runRestore(backupBytes);
+
+    expect(removeIds(document)).toEqual(removeIds(longSong));
+  });
+
   it('is listed beside the original, which it does not change', async () => {
     const { backupBytes, engine, runRestore } = await createBackup([song]);
     engine.projectList.getProjects();

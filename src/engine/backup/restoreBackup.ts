@@ -1,9 +1,12 @@
+import chunk from 'lodash/chunk';
+import type { ProjectDocument } from '../../domain/types';
+import type { Database } from '../../services/database';
 import type { PickedFile } from '../../services/filePicker';
 import type { FilePath } from '../../services/fileStore';
 import { countStoredFrames } from '../../storage/audioFileFormat';
 import { resolveAudioFilePath } from '../../storage/audioFilePaths';
 import { runTransaction } from '../../storage/database';
-import { insertDocument } from '../../storage/documentRepository';
+import { insertClips, insertDocument } from '../../storage/documentRepository';
 import { insertPeaks } from '../../storage/peaksRepository';
 import type { EngineContext } from '../context';
 import { writeSourceToFile } from '../files/exportFile';
@@ -18,6 +21,8 @@ import { deleteRestoreJournal, rollBackRestore, writeRestoreJournal } from './re
 
 /** Each file is extracted, then read again for its peaks. */
 const PASS_COUNT = 2;
+/** Inserting thousands of clips at once would block input. */
+const CLIPS_PER_TRANSACTION = 200;
 
 /** Returns the progress reporter for the next pass over a file of `byteCount` bytes. */
 type StartPass = (byteCount: number) => ReportProgress;
@@ -30,6 +35,20 @@ function divideProgress(reportProgress: ReportProgress, totalByteCount: number):
     return (progress) =>
       reportProgress((finishedByteCount + progress * byteCount) / totalByteCount);
   };
+}
+
+async function insertDocumentInBatches(
+  database: Database,
+  document: ProjectDocument,
+  reportProgress: ReportProgress,
+): Promise<void> {
+  runTransaction(database, (transaction) =>
+    insertDocument(transaction, { ...document, clips: {} }),
+  );
+  for (const clips of chunk(Object.values(document.clips), CLIPS_PER_TRANSACTION)) {
+    await reportProgress(0);
+    runTransaction(database, (transaction) => insertClips(transaction, clips));
+  }
 }
 
 async function addProject(
@@ -48,7 +67,7 @@ async function addProject(
     const path = resolveAudioFilePath(audioFile.path);
     await writeSourceToFile(fileStore, path, source, startPass(source.byteCount));
   }
-  runTransaction(database, (transaction) => insertDocument(transaction, document));
+  await insertDocumentInBatches(database, document, startPass(0));
   for (const { audioFile, source } of files) {
     const storedFile = { ...audioFile, frames: countStoredFrames(source.byteCount) };
     const peaks = await computePeaks(fileStore, storedFile, startPass(source.byteCount));
