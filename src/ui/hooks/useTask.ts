@@ -1,8 +1,10 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { TaskControl } from '../../engine/longTask';
+import { TaskCancelledError, type TaskControl } from '../../engine/longTask';
+import { useEngine } from './useEngine';
 
 /** Runs one long task at a time. Starting another, or unmounting, cancels it. */
 export function useTask() {
+  const { clock } = useEngine().services;
   /** Null while no task runs. */
   const [progress, setProgress] = useState<number | null>(null);
   const controllerRef = useRef<AbortController>(null);
@@ -22,12 +24,15 @@ export function useTask() {
 
       updateProgress(0);
       try {
+        // The first render of the progress and the first slice of work must not block input together.
+        await clock.yieldToEventLoop();
+        if (controller.signal.aborted) throw new TaskCancelledError();
         return await task({ signal: controller.signal, onProgress: updateProgress });
       } finally {
         updateProgress(null);
       }
     },
-    [cancelTask],
+    [cancelTask, clock],
   );
 
   return { progress, runTask, cancelTask };
