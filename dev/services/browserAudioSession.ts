@@ -24,8 +24,8 @@ export function createBrowserAudioSession({ isLoopback }: { isLoopback: boolean 
       window.alert("Allow the microphone in your browser's site settings.");
     },
     // A browser has no audio focus and does not report its output route.
-    activate: async () => {},
-    deactivate: async () => {},
+    activateSession: async () => {},
+    deactivateSession: async () => {},
     subscribe: () => () => {},
     getOutputRoute: async () => 'speaker',
     getPreferredSampleRate: () => 48000,

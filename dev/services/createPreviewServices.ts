@@ -33,7 +33,7 @@ export function createPreviewServices(): Services {
     audioSession: createBrowserAudioSession({ isLoopback }),
     clock: createClock(),
     createId,
-    database: { open: openBrowserDatabase },
+    database: { openConnection: openBrowserDatabase },
     filePicker: createBrowserFilePicker(fileStore, createId),
     fileStore,
     haptics: { playEffect: () => {} },

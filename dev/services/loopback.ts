@@ -33,12 +33,12 @@ export function createLoopback(): Loopback {
   }
 
   const audioInput: AudioInput = {
-    async open(_sampleRate, listener) {
+    async openStream(_sampleRate, listener) {
       if (!delayedOutput) throw new Error('the loopback input requires an open output');
-      await audioInput.close();
+      await audioInput.closeStream();
       stopCapture = await startCapture(delayedOutput, listener);
     },
-    async close() {
+    async closeStream() {
       stopCapture?.();
       stopCapture = null;
     },

@@ -18,8 +18,8 @@ export function createMicrophoneInput(): AudioInput {
   let context: AudioContext | null = null;
   let stopCapture: (() => void) | null = null;
 
-  async function open(sampleRate: number, listener: AudioInputListener): Promise<void> {
-    await close();
+  async function openStream(sampleRate: number, listener: AudioInputListener): Promise<void> {
+    await closeStream();
     try {
       track = await openMicrophoneTrack();
       track.onended = (event) => listener.onError(createMicrophoneError(event));
@@ -27,12 +27,12 @@ export function createMicrophoneInput(): AudioInput {
       const source = context.createMediaStreamSource(new MediaStream([track]));
       stopCapture = await startCapture(source, listener);
     } catch (cause) {
-      await close();
+      await closeStream();
       throw createMicrophoneError(cause);
     }
   }
 
-  async function close(): Promise<void> {
+  async function closeStream(): Promise<void> {
     const openContext = context;
     stopCapture?.();
     track?.stop();
@@ -42,5 +42,5 @@ export function createMicrophoneInput(): AudioInput {
     await openContext?.close();
   }
 
-  return { open, close };
+  return { openStream, closeStream };
 }

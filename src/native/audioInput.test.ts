@@ -37,7 +37,7 @@ const MICROPHONE_UNAVAILABLE = { failure: { code: 'microphoneUnavailable' } };
 it('requests mono blocks of 1,024 frames at the given sample rate', async () => {
   const { input, recorder, listener } = createFixture();
 
-  await input.open(44100, listener);
+  await input.openStream(44100, listener);
 
   const expectedOptions = { sampleRate: 44100, bufferLength: 1024, channelCount: 1 };
   expect(recorder.onAudioReady).toHaveBeenCalledWith(expectedOptions, expect.any(Function));
@@ -45,9 +45,9 @@ it('requests mono blocks of 1,024 frames at the given sample rate', async () => 
 
 it('delivers the blocks of a second take', async () => {
   const { input, recorder, listener } = createFixture();
-  await input.open(48000, listener);
-  await input.close();
-  await input.open(48000, listener);
+  await input.openStream(48000, listener);
+  await input.closeStream();
+  await input.openStream(48000, listener);
 
   recorder.emitBlock(Float32Array.of(0.25, 0.5));
 
@@ -57,7 +57,7 @@ it('delivers the blocks of a second take', async () => {
 it('rejects with microphoneUnavailable when start resolves with an error status', async () => {
   const { input, listener } = createFixture({ status: 'error', message: 'Device is busy' });
 
-  const result = input.open(48000, listener);
+  const result = input.openStream(48000, listener);
 
   await expect(result).rejects.toMatchObject(MICROPHONE_UNAVAILABLE);
 });
@@ -68,7 +68,7 @@ it('passes an exception from onBlock to onError', async () => {
   listener.onBlock.mockImplementation(() => {
     throw error;
   });
-  await input.open(48000, listener);
+  await input.openStream(48000, listener);
 
   recorder.emitBlock(Float32Array.of(0));
 
@@ -77,7 +77,7 @@ it('passes an exception from onBlock to onError', async () => {
 
 it('reports a failure of the open recorder as microphoneUnavailable', async () => {
   const { input, recorder, listener } = createFixture();
-  await input.open(48000, listener);
+  await input.openStream(48000, listener);
 
   recorder.emitError('ErrorDisconnected');
 

@@ -14,7 +14,7 @@ export function createAudioInput(createRecorder: () => AudioRecorder): AudioInpu
   // One recorder serves every take, because on iOS all recorders share the engine's input node.
   let recorder: AudioRecorder | null = null;
 
-  async function open(sampleRate: number, listener: AudioInputListener): Promise<void> {
+  async function openStream(sampleRate: number, listener: AudioInputListener): Promise<void> {
     try {
       recorder ??= createRecorder();
       recorder.onError(({ message }) => {
@@ -32,18 +32,18 @@ export function createAudioInput(createRecorder: () => AudioRecorder): AudioInpu
       assertSuccess(registration);
       assertSuccess(await recorder.start());
     } catch (cause) {
-      await close();
+      await closeStream();
       const message = `failed to open the microphone at sampleRate ${sampleRate}`;
       throw new AppError({ code: 'microphoneUnavailable' }, message, { cause });
     }
   }
 
-  async function close(): Promise<void> {
+  async function closeStream(): Promise<void> {
     // Without file output, an error status only means that the recorder was already stopped.
     await recorder?.stop();
     recorder?.clearOnAudioReady();
     recorder?.clearOnError();
   }
 
-  return { open, close };
+  return { openStream, closeStream };
 }

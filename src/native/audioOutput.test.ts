@@ -10,7 +10,7 @@ async function openOutput(sampleRate = 44100) {
     },
     biasFrames: TRUNCATION_BIAS_FRAMES,
   });
-  await output.open(sampleRate);
+  await output.openStream(sampleRate);
   return { output, contexts, context: contexts[0] };
 }
 
@@ -58,7 +58,7 @@ it('reports the context time as a whole frame', async () => {
 it('keeps its context when opened again at the same sample rate', async () => {
   const { output, contexts } = await openOutput(44100);
 
-  await output.open(44100);
+  await output.openStream(44100);
 
   expect(contexts.map(({ state }) => state)).toEqual(['running']);
 });
@@ -66,7 +66,7 @@ it('keeps its context when opened again at the same sample rate', async () => {
 it('replaces its context when opened at another sample rate', async () => {
   const { output, contexts } = await openOutput(44100);
 
-  await output.open(48000);
+  await output.openStream(48000);
 
   expect(contexts.map(({ state }) => state)).toEqual(['closed', 'running']);
 });
@@ -76,7 +76,7 @@ it('rejects with audioOutputUnavailable when the context does not resume', async
   context.resume = () => Promise.reject(new Error('Failed to resume audio context.'));
   const output = createAudioOutput({ createContext: () => context, biasFrames: 0 });
 
-  const result = output.open(48000);
+  const result = output.openStream(48000);
 
   await expect(result).rejects.toMatchObject({ failure: { code: 'audioOutputUnavailable' } });
 });

@@ -41,19 +41,19 @@ export function createAudioOutput({ createContext, biasFrames }: AudioOutputOpti
   let stream: { context: OutputContext; sampleRate: number } | null = null;
   let blocks: ScheduledBlock[] = [];
 
-  async function open(sampleRate: number): Promise<void> {
+  async function openStream(sampleRate: number): Promise<void> {
     try {
-      if (stream?.sampleRate !== sampleRate) await close();
+      if (stream?.sampleRate !== sampleRate) await closeStream();
       stream ??= { context: createContext(sampleRate), sampleRate };
       await stream.context.resume();
     } catch (cause) {
-      await close();
+      await closeStream();
       const message = `failed to open the audio output at sampleRate ${sampleRate}`;
       throw new AppError({ code: 'audioOutputUnavailable' }, message, { cause });
     }
   }
 
-  async function close(): Promise<void> {
+  async function closeStream(): Promise<void> {
     const context = stream?.context;
     stream = null;
     blocks = [];
@@ -94,5 +94,5 @@ export function createAudioOutput({ createContext, biasFrames }: AudioOutputOpti
     blocks = blocks.filter((block) => block.startFrame < frame);
   }
 
-  return { open, close, getCurrentFrame, scheduleBlock, cancelFromFrame };
+  return { openStream, closeStream, getCurrentFrame, scheduleBlock, cancelFromFrame };
 }

@@ -32,7 +32,7 @@ afterEach(() => jest.useRealTimers());
 it('configures iOS to record with the speaker or with full-quality Bluetooth', async () => {
   const { session, audioManager } = createFixture();
 
-  await session.activate();
+  await session.activateSession();
 
   expect(audioManager.setAudioSessionOptions).toHaveBeenCalledWith(
     expect.objectContaining({
@@ -46,7 +46,7 @@ it('configures iOS to record with the speaker or with full-quality Bluetooth', a
 it('does not tell other apps on iOS to resume their audio', async () => {
   const { session, audioManager } = createFixture();
 
-  await session.activate();
+  await session.activateSession();
 
   expect(audioManager.setAudioSessionOptions).toHaveBeenCalledWith(
     expect.objectContaining({ iosNotifyOthersOnDeactivation: false }),
@@ -56,9 +56,9 @@ it('does not tell other apps on iOS to resume their audio', async () => {
 it('requests audio focus at every activation and abandons it on deactivation', async () => {
   const { session, audioManager } = createFixture();
 
-  await session.activate();
-  await session.activate();
-  await session.deactivate();
+  await session.activateSession();
+  await session.activateSession();
+  await session.deactivateSession();
 
   expect(audioManager.observeAudioInterruptions.mock.calls).toEqual([[true], [true], [false]]);
 });
@@ -67,7 +67,7 @@ it('rejects with audioOutputUnavailable when the system refuses activation', asy
   const { session, audioManager } = createFixture();
   audioManager.setAudioSessionActivity.mockRejectedValue(new Error('Insufficient priority'));
 
-  const result = session.activate();
+  const result = session.activateSession();
 
   await expect(result).rejects.toMatchObject({ failure: { code: 'audioOutputUnavailable' } });
 });
@@ -79,7 +79,7 @@ it.each([
   ['routeChange', { reason: 'CategoryChange' }, []],
 ])('maps the system event %s %j to %j', async (eventName, payload, expectedEvents) => {
   const { session, events, system } = createFixture();
-  await session.activate();
+  await session.activateSession();
 
   system.emit(eventName, payload);
 
@@ -88,8 +88,8 @@ it.each([
 
 it('reports an event once after repeated activation', async () => {
   const { session, events, system } = createFixture();
-  await session.activate();
-  await session.activate();
+  await session.activateSession();
+  await session.activateSession();
 
   system.emit('interruption', { type: 'began' });
 
@@ -98,7 +98,7 @@ it('reports an event once after repeated activation', async () => {
 
 it('reports one route change when headphones appear without a system event', async () => {
   const { session, events, availableOutputs } = createFixture();
-  await session.activate();
+  await session.activateSession();
 
   availableOutputs.push({ category: 'Wired Headphones' });
   await jest.advanceTimersByTimeAsync(1000);
@@ -108,8 +108,8 @@ it('reports one route change when headphones appear without a system event', asy
 
 it('reports nothing after deactivation', async () => {
   const { session, events, system, availableOutputs } = createFixture();
-  await session.activate();
-  await session.deactivate();
+  await session.activateSession();
+  await session.deactivateSession();
 
   system.emit('interruption', { type: 'began' });
   availableOutputs.push({ category: 'Wired Headphones' });

@@ -74,7 +74,7 @@ export function createAudioSession(options: AudioSessionOptions): AudioSession {
     };
   }
 
-  async function activate(): Promise<void> {
+  async function activateSession(): Promise<void> {
     try {
       audioManager.setAudioSessionOptions({
         iosCategory: 'playAndRecord',
@@ -96,7 +96,7 @@ export function createAudioSession(options: AudioSessionOptions): AudioSession {
     stopObserving = observeEvents(route);
   }
 
-  async function deactivate(): Promise<void> {
+  async function deactivateSession(): Promise<void> {
     stopObserving?.();
     stopObserving = null;
     audioManager.observeAudioInterruptions(false);
@@ -114,8 +114,8 @@ export function createAudioSession(options: AudioSessionOptions): AudioSession {
       return status === 'Granted' ? 'granted' : 'denied';
     },
     openSystemSettings: options.openSystemSettings,
-    activate,
-    deactivate,
+    activateSession,
+    deactivateSession,
     getOutputRoute,
     getPreferredSampleRate: () => audioManager.getDevicePreferredSampleRate(),
     subscribe(listener) {

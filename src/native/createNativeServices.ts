@@ -44,7 +44,7 @@ export function createNativeServices(): Services {
     }),
     clock,
     createId,
-    database: { open: openNativeDatabase },
+    database: { openConnection: openNativeDatabase },
     filePicker: createFilePicker({
       picker: DocumentPicker,
       fileStore,

@@ -7,7 +7,7 @@ export interface AudioInputListener {
 
 export interface AudioInput {
   /** Rejects with `microphoneUnavailable` when the microphone is missing or busy. */
-  open(sampleRate: number, listener: AudioInputListener): Promise<void>;
+  openStream(sampleRate: number, listener: AudioInputListener): Promise<void>;
   /** May discard blocks that have not been delivered. May be called while closed. */
-  close(): Promise<void>;
+  closeStream(): Promise<void>;
 }

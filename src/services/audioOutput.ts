@@ -6,9 +6,9 @@ export interface AudioOutput {
    * Resolves when the output clock runs at `sampleRate`. May be called while open.
    * Rejects with `audioOutputUnavailable`.
    */
-  open(sampleRate: number): Promise<void>;
-  /** Discards all scheduled blocks. The next `open` starts a new clock. May be called while closed. */
-  close(): Promise<void>;
+  openStream(sampleRate: number): Promise<void>;
+  /** Discards all scheduled blocks. The next `openStream` starts a new clock. May be called while closed. */
+  closeStream(): Promise<void>;
   /** The first frame not yet rendered. It advances in hardware bursts and leads the sound. */
   getCurrentFrame(): number;
   /**

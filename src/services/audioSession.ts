@@ -12,8 +12,8 @@ export interface AudioSession {
   requestMicrophonePermission(): Promise<'granted' | 'denied'>;
   openSystemSettings(): Promise<void>;
   /** Requests audio focus. Called at every start. Rejects with `audioOutputUnavailable`. */
-  activate(): Promise<void>;
-  deactivate(): Promise<void>;
+  activateSession(): Promise<void>;
+  deactivateSession(): Promise<void>;
   getOutputRoute(): Promise<OutputRoute>;
   getPreferredSampleRate(): number;
   /** Events are delivered only while the session is active. Returns the unsubscribe function. */

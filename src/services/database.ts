@@ -5,5 +5,5 @@ export type Database = ExpoSQLiteDatabase;
 
 export interface DatabaseService {
   /** Opens the app's database, without migrating it. May be called again after a failure. */
-  open(): Promise<Database>;
+  openConnection(): Promise<Database>;
 }

@@ -5,7 +5,7 @@ import type { Database, DatabaseService } from '../services/database';
 import migrations from './migrations/migrations';
 
 export async function openDatabase(databaseService: DatabaseService): Promise<Database> {
-  const database = await databaseService.open();
+  const database = await databaseService.openConnection();
   // A migration that rebuilds a table drops the old one, which must not cascade to its children.
   database.run(sql`PRAGMA foreign_keys = OFF`);
   await migrate(database, migrations);

@@ -219,7 +219,7 @@ it('keeps the project when Back ends a longer take', async () => {
 
 it('leaves no project, and says why, when the microphone cannot open', async () => {
   const services = await launchApp();
-  services.audioInput.open = () =>
+  services.audioInput.openStream = () =>
     Promise.reject(new AppError({ code: 'microphoneUnavailable' }, 'input is in use'));
 
   await endFreeTake(services, 'Record now');

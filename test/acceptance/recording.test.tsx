@@ -88,7 +88,7 @@ describe('Record a clip', () => {
   it('names a busy microphone', async () => {
     const services = await openEmptyProject();
     const error = new AppError({ code: 'microphoneUnavailable' }, 'the input is busy');
-    jest.spyOn(services.audioInput, 'open').mockRejectedValueOnce(error);
+    jest.spyOn(services.audioInput, 'openStream').mockRejectedValueOnce(error);
 
     await startTake(services);
 

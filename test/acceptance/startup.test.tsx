@@ -5,7 +5,9 @@ import { launchApp, pressControl, waitForStartup } from '../ui/appHarness';
 
 async function launchWithFailedDatabase() {
   const services = createFakeServices();
-  jest.spyOn(services.database, 'open').mockRejectedValueOnce(new Error('disk I/O error'));
+  jest
+    .spyOn(services.database, 'openConnection')
+    .mockRejectedValueOnce(new Error('disk I/O error'));
   return launchApp(services);
 }
 

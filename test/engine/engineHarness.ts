@@ -9,8 +9,8 @@ import { storeProject, type GetFileSample } from './storeProject';
 /** Starts the real engine. With the `services` of an earlier engine, it is a relaunch after a kill. */
 export async function startTestEngine(services: FakeServices = createFakeServices()) {
   services.clock.clearTasks();
-  await services.audioInput.close();
-  await services.audioOutput.close();
+  await services.audioInput.closeStream();
+  await services.audioOutput.closeStream();
   const reportedErrors: unknown[] = [];
   const engine = await startEngine(services, (error) => reportedErrors.push(error));
   return { engine, services, reportedErrors };

@@ -41,8 +41,8 @@ export function simulateDeviceTiming(services: FakeServices, timing: DeviceTimin
   hardware.hasSharedBursts = timing.inputBurstFrameCount === null;
   hardware.getCallbackJitterSeconds = drawCallbackDelaySeconds;
 
-  const openInput = audioInput.open;
-  audioInput.open = (sampleRate, listener) => {
+  const openInput = audioInput.openStream;
+  audioInput.openStream = (sampleRate, listener) => {
     hardware.inputStartDelaySeconds = drawSeconds(INPUT_START_DELAY_SECONDS);
     hardware.engineRestartSeconds = hardware.hasSharedBursts ? hardware.inputStartDelaySeconds : 0;
     return openInput(sampleRate, listener);

@@ -63,13 +63,13 @@ export function createFakeAudioInput(
   }
 
   return {
-    async open(sampleRate, listener) {
+    async openStream(sampleRate, listener) {
       output.pauseClock(hardware.engineRestartSeconds);
       const originSeconds = getFirstFrameSeconds(sampleRate);
       openStream = { sampleRate, listener, originSeconds, isDelivering: true };
       scheduleDelivery(openStream, 0);
     },
-    async close() {
+    async closeStream() {
       if (openStream) output.pauseClock(hardware.engineRestartSeconds);
       openStream = null;
     },

@@ -46,7 +46,7 @@ export function createFakeAudioOutput(clock: FakeClock, hardware: AudioHardware)
   }
 
   return {
-    async open(requestedSampleRate) {
+    async openStream(requestedSampleRate) {
       if (isOpen && requestedSampleRate === sampleRate) return;
       isOpen = true;
       sampleRate = requestedSampleRate;
@@ -55,7 +55,7 @@ export function createFakeAudioOutput(clock: FakeClock, hardware: AudioHardware)
       frozenFrame = null;
       blocks = [];
     },
-    async close() {
+    async closeStream() {
       isOpen = false;
     },
     getCurrentFrame,

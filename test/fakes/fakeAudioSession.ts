@@ -30,8 +30,8 @@ export function createFakeAudioSession(): FakeAudioSession {
     async openSystemSettings() {
       session.systemSettingsOpenCount += 1;
     },
-    activate: () => Promise.resolve(),
-    deactivate: () => Promise.resolve(),
+    activateSession: () => Promise.resolve(),
+    deactivateSession: () => Promise.resolve(),
     getOutputRoute: async () => session.route,
     getPreferredSampleRate: () => 48_000,
   };

@@ -25,7 +25,7 @@ export function createFakeDatabaseService(initialFile = new Uint8Array()): FakeD
       };
     },
     exportFile: () => sqlite?.export() ?? initialFile,
-    async open() {
+    async openConnection() {
       const sqlJs = await initSqlJs();
       const file = service.exportFile();
       sqlite?.close();

@@ -72,8 +72,8 @@ export function createAudioDevice(
   async function openOutput(sampleRate: number) {
     unsubscribeFromSystem ??= subscribeToSystem();
     try {
-      await audioSession.activate();
-      await audioOutput.open(sampleRate);
+      await audioSession.activateSession();
+      await audioOutput.openStream(sampleRate);
     } catch (error) {
       await Promise.allSettled([closeOutput()]);
       throw error;
@@ -84,8 +84,8 @@ export function createAudioDevice(
     if (!unsubscribeFromSystem) return;
     unsubscribeFromSystem();
     unsubscribeFromSystem = null;
-    await audioOutput.close();
-    await audioSession.deactivate();
+    await audioOutput.closeStream();
+    await audioSession.deactivateSession();
   }
 
   async function acquireOutput(client: AudioClient, sampleRate: number) {

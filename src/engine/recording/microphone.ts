@@ -33,7 +33,7 @@ export function createMicrophone(
   async function openInput() {
     if (isOpen) return;
     failure = createDeferred();
-    await services.audioInput.open(sampleRate, {
+    await services.audioInput.openStream(sampleRate, {
       onBlock: (samples) => handleBlock?.(samples),
       onError: handleFailure,
     });
@@ -43,7 +43,7 @@ export function createMicrophone(
   async function closeInput() {
     if (!isOpen) return;
     isOpen = false;
-    await services.audioInput.close();
+    await services.audioInput.closeStream();
   }
 
   async function startCapture(onBlock: (samples: Float32Array) => void): Promise<InputCapture> {

@@ -136,7 +136,7 @@ describe('with the loop', () => {
 
   it('keeps the input open between takes', async () => {
     const { clock, services, startTake } = await openRecordingSession(LOOP);
-    const openInput = jest.spyOn(services.audioInput, 'open');
+    const openInput = jest.spyOn(services.audioInput, 'openStream');
     await startTake();
     await clock.advanceTime(5);
 

@@ -107,7 +107,7 @@ it('saves the take when the output throws on Stop', async () => {
   const { clock, services, startTake, pressStop, stopEvents } = await openRecordingSession();
   await startTake();
   await clock.advanceTime(1);
-  await services.audioOutput.close();
+  await services.audioOutput.closeStream();
 
   await pressStop();
 

@@ -92,19 +92,19 @@ describe.each([
     cause: 'the output cannot open',
     code: 'audioOutputUnavailable',
     injectFault: ({ audioOutput }, error) =>
-      jest.spyOn(audioOutput, 'open').mockRejectedValueOnce(error),
+      jest.spyOn(audioOutput, 'openStream').mockRejectedValueOnce(error),
   },
   {
     cause: 'the microphone is busy',
     code: 'microphoneUnavailable',
     injectFault: ({ audioInput }, error) =>
-      jest.spyOn(audioInput, 'open').mockRejectedValueOnce(error),
+      jest.spyOn(audioInput, 'openStream').mockRejectedValueOnce(error),
   },
   {
     cause: 'the microphone delivers nothing',
     code: 'microphoneUnavailable',
     injectFault: ({ audioInput }) =>
-      jest.spyOn(audioInput, 'open').mockResolvedValueOnce(undefined),
+      jest.spyOn(audioInput, 'openStream').mockResolvedValueOnce(undefined),
   },
   {
     cause: 'less than 50 MB are free',
