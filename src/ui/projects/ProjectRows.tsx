@@ -37,6 +37,8 @@ export function ProjectRows({ projects, searchTerms, onOpen, onShowActions }: Pr
       ref={listRef}
       data={projects}
       initialNumToRender={7}
+      // Each row reads and draws a thumbnail, so the default of 10 would block input.
+      maxToRenderPerBatch={4}
       windowSize={7}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

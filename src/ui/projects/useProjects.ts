@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useDeferredValue, useSyncExternalStore } from 'react';
 import type { ProjectSummary } from '../../domain/types';
 import { useEngine } from '../hooks/useEngine';
 
@@ -11,5 +11,7 @@ export function useProjects(): ProjectSummary[] {
     (listener: () => void) => (isFocused ? projectList.subscribe(listener) : () => undefined),
     [isFocused, projectList],
   );
-  return useSyncExternalStore(subscribeWhileFocused, projectList.getProjects);
+  const projects = useSyncExternalStore(subscribeWhileFocused, projectList.getProjects);
+  // A restore can replace every row. A deferred render yields to input between components.
+  return useDeferredValue(projects);
 }
