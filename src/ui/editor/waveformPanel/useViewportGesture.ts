@@ -18,7 +18,7 @@ export function useViewportGesture({ scrollByPoints, zoomAtPoint }: ViewportActi
         Gesture.Pinch()
           // Starts at once, so that a finger which has landed on a marker does not drag it.
           .onTouchesDown((event, stateManager) => {
-            if (event.numberOfTouches === 2) stateManager.activateSession();
+            if (event.numberOfTouches === 2) stateManager.activate();
           })
           .onChange(({ scaleChange, focalX }) => {
             // A pinch that was started this way may report a change before it has a focal point.
