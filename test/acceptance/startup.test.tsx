@@ -3,12 +3,16 @@ import { openTestSession } from '../engine/engineHarness';
 import { createFakeServices } from '../fakes/fakeServices';
 import { launchApp, pressControl, waitForStartup } from '../ui/appHarness';
 
+const OPEN_ERROR = new Error('disk I/O error');
+
 async function launchWithFailedDatabase() {
   const services = createFakeServices();
-  jest
-    .spyOn(services.database, 'openConnection')
-    .mockRejectedValueOnce(new Error('disk I/O error'));
-  return launchApp(services);
+  jest.spyOn(services.database, 'openConnection').mockRejectedValueOnce(OPEN_ERROR);
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  await launchApp(services);
+  const loggedValues = consoleError.mock.calls.flat();
+  consoleError.mockRestore();
+  return { services, loggedValues };
 }
 
 async function launchWithRenderError() {
@@ -27,8 +31,14 @@ it('explains a database that cannot be opened', async () => {
   expect(screen.getByText("Couldn't open your projects")).toBeOnTheScreen();
 });
 
+it('logs why the database cannot be opened', async () => {
+  const { loggedValues } = await launchWithFailedDatabase();
+
+  expect(loggedValues).toContain(OPEN_ERROR);
+});
+
 it('opens the database again on Retry', async () => {
-  const services = await launchWithFailedDatabase();
+  const { services } = await launchWithFailedDatabase();
 
   await pressControl('Retry');
   await waitForStartup(services);

@@ -13,7 +13,10 @@ export function useEngineStartup(services: Services) {
     if (!isLoading) return;
     startEngine(services, showErrorToast).then(
       (engine) => setStartup({ status: 'ready', engine }),
-      () => setStartup({ status: 'failed' }),
+      (error: unknown) => {
+        console.error('startEngine failed', error);
+        setStartup({ status: 'failed' });
+      },
     );
   }, [isLoading, services]);
 
