@@ -10,6 +10,8 @@ test('loading', async ({ page }) => {
 
 test('database error', async ({ page }) => {
   await page.addInitScript(() => {
+    // The app logs the cause of a failed start-up.
+    console.error = () => undefined;
     Storage.prototype.getItem = () => {
       throw new Error('injected storage failure');
     };
