@@ -61,11 +61,11 @@ it('stops at the end of the range', async () => {
 
 it('plays nothing of a source beyond the range', async () => {
   const { audition, advanceToSeconds, renderSeconds } = await openAuditionSession();
-  const source = async ({ startFrame, endFrame }: FrameRange) =>
+  const renderConstant = async ({ startFrame, endFrame }: FrameRange) =>
     new Float32Array(endFrame - startFrame).fill(0.5);
   const range = { startFrame: 48_000, endFrame: 96_000 };
 
-  await audition.playSound('endless', { sampleRate: 48_000, source, range });
+  await audition.playSound('endless', { sampleRate: 48_000, source: renderConstant, range });
   await advanceToSeconds(1.5);
 
   expect(findPeak(renderSeconds(1, 1.5))).toBe(0);
